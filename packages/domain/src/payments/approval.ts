@@ -1,0 +1,24 @@
+import { convertMoney, type ExchangeRate } from '../exchangeRates/rates';
+import { subtractMoney, type Money } from '../money/money';
+
+export const USER_ROLES = ['payer', 'approver'] as const;
+export type UserRole = (typeof USER_ROLES)[number];
+
+/** `total` is the instructed amount of the whole order, without fees. */
+export function isApprovalRequired(
+  creator: { roles: readonly UserRole[]; approvalLimit: Money },
+  total: Money,
+  rates: readonly ExchangeRate[],
+): boolean {
+  if (!creator.roles.includes('approver')) return true;
+  const convertedTotal = convertMoney(total, creator.approvalLimit.currency, rates);
+  return convertedTotal === null || convertedTotal.minorUnits > creator.approvalLimit.minorUnits;
+}
+
+export function canDecidePayment(user: { id: string; roles: readonly UserRole[] }, creatorId: string): boolean {
+  return user.roles.includes('approver') && user.id !== creatorId;
+}
+
+export function hasSufficientFunds(available: Money, debit: Money): boolean {
+  return subtractMoney(available, debit).minorUnits >= 0;
+}
