@@ -1,0 +1,91 @@
+import type { QuoteErrorCode } from '@bank/domain';
+
+const quoteErrorStatuses = {
+  INVOICE_QUERIED: 409,
+  INVOICE_PAID: 409,
+  INVOICE_RESERVED: 409,
+  INVOICE_COLLECTED: 409,
+  INVOICE_NOT_FOUND: 404,
+  INVOICE_SELECTED_TWICE: 422,
+  NO_INVOICES_SELECTED: 422,
+  MIXED_CURRENCIES: 422,
+  TOO_MANY_INVOICES: 422,
+  TEXT_TOO_LONG: 422,
+  TEXT_UNSUPPORTED_CHARACTERS: 422,
+  DATE_IN_PAST: 422,
+  DATE_TOO_FAR: 422,
+  AMOUNT_NOT_POSITIVE: 422,
+  AMOUNT_TOO_SMALL: 422,
+  AMOUNT_TOO_LARGE: 422,
+  AMOUNT_ABOVE_DUE: 422,
+  AMOUNT_CURRENCY_MISMATCH: 422,
+  PAYEE_DETAILS_MISSING: 422,
+  SUPPLIER_ACCOUNT_MISSING: 422,
+  RATE_UNAVAILABLE: 422,
+} as const satisfies Record<QuoteErrorCode, number>;
+
+/** Every error code of the API, with its HTTP status. */
+export const ERROR_STATUSES = {
+  BAD_REQUEST: 400,
+  FORBIDDEN: 403,
+  NOT_FOUND: 404,
+  CONFLICT: 409,
+  PAYLOAD_TOO_LARGE: 413,
+  UNSUPPORTED_MEDIA_TYPE: 415,
+  TOO_MANY_REQUESTS: 429,
+  INTERNAL_SERVER_ERROR: 500,
+  SERVICE_UNAVAILABLE: 503,
+
+  // Only an invalid session or key returns 401.
+  UNAUTHORIZED: 401,
+  ACCESS_TOKEN_EXPIRED: 401,
+  SESSION_EXPIRED: 401,
+  SESSION_REVOKED: 401,
+
+  ROLE_REQUIRED: 403,
+  PHONE_REQUIRED: 403,
+  DEVICE_ROOTED: 403,
+  DEVICE_NOT_LINKED: 403,
+  INVALID_CREDENTIALS: 403,
+  INVALID_SMS_CODE: 403,
+  INVALID_SIGNATURE: 403,
+  SMS_CODE_EXPIRED: 410,
+  SIGN_IN_LOCKED: 429,
+
+  QR_CODE_UNRELATED: 422,
+  QR_CODE_UNKNOWN: 404,
+  QR_CODE_EXPIRED: 410,
+  QR_CODE_FOREIGN: 403,
+
+  PAYEE_INVALID: 422,
+  PAYEE_NOT_FOUND: 404,
+  PAYEE_IN_USE: 409,
+
+  QUERY_CLOSED: 409,
+  NO_CREDIT_AVAILABLE: 409,
+
+  ...quoteErrorStatuses,
+  INSUFFICIENT_FUNDS: 422,
+  NO_APPROVER: 422,
+  TERMS_CHANGED: 409,
+  PAYMENT_ID_CONFLICT: 409,
+  SUBMISSION_ABANDONED: 409,
+  PAYMENT_NOT_PENDING: 409,
+  PAYMENT_NOT_CANCELLABLE: 409,
+  OWN_PAYMENT: 403,
+  NOT_DRAFT_CREATOR: 403,
+} as const;
+
+export type ApiErrorCode = keyof typeof ERROR_STATUSES;
+
+/** The `data` member of an error response. */
+export interface ApiErrorData {
+  /** With SIGN_IN_LOCKED and TOO_MANY_REQUESTS. */
+  retryAfterSeconds?: number;
+  /** With BAD_REQUEST and PAYEE_INVALID: a message or error code for each field path. */
+  fieldErrors?: Partial<Record<string, string>>;
+}
+
+export function isApiErrorCode(code: string): code is ApiErrorCode {
+  return Object.hasOwn(ERROR_STATUSES, code);
+}
