@@ -1,0 +1,9 @@
+import pg from 'pg';
+
+export function isUniqueViolation(error: unknown, constraintName?: string): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === '23505' &&
+    (!constraintName || error.constraint === constraintName)
+  );
+}
