@@ -2,21 +2,28 @@ import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Runner } from 'graphile-worker';
-import { sql } from 'kysely';
 import type pg from 'pg';
-import { ApiError } from './apiError';
 import type { ServerConfig } from './config';
 import { startChangeNotifier } from './database/changeNotifier';
 import { createDatabase, createPool } from './database/createDatabase';
 import type { Dependencies } from './dependencies';
 import { registerProcessorCallback } from './features/bankFeed/processorCallback';
 import { registerBodyParsers } from './http/bodyParsers';
+import { registerDesktopAssets } from './http/desktopAssets';
 import { handleError } from './http/errorHandler';
+import { registerHealthRoutes } from './http/health';
+import { createLogger, RequestLogController } from './http/logging';
+import { registerOpenApiRoute } from './http/openApi';
 import { registerProcedures } from './http/registerProcedures';
+import { registerRequestLimit } from './http/requestLimit';
+import { registerSecurityHeaders } from './http/securityHeaders';
 import { startWorker } from './jobs/worker';
 
+/** Time to receive a whole request, including the largest upload. */
+const REQUEST_TIMEOUT_MS = 120_000;
+
 export type ServerOptions = Pick<Dependencies, 'config' | 'paymentProcessor' | 'smsSender' | 'clock'> &
-  Partial<Pick<Dependencies, 'payeeVerifier'>>;
+  Partial<Pick<Dependencies, 'payeeVerifier' | 'logger'>>;
 
 export interface Server {
   /** Not listening yet, so that an entry point can add routes. */
@@ -29,7 +36,15 @@ export interface Server {
 
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { config } = options;
-  const fastify = Fastify({ logger: { level: config.logLevel }, trustProxy: config.trustedProxies });
+  const fastify = Fastify({
+    loggerInstance: options.logger ?? createLogger(config.logLevel),
+    logController: new RequestLogController(),
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    // A request on an open connection is still served during shutdown, with "Connection: close".
+    return503OnClosing: false,
+    frameworkErrors: handleError,
+  });
   const logger = fastify.log;
   function logConnectionError(error: unknown): void {
     logger.warn({ err: error }, 'database connection failed');
@@ -41,6 +56,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const dependencies: Dependencies = { payeeVerifier: null, ...options, database, changes, logger };
   let worker: Runner | undefined;
 
+  registerSecurityHeaders(fastify, config.publicUrl);
   await fastify.register(cookie);
   if (config.corsOrigins.length > 0) {
     await fastify.register(cors, {
@@ -50,17 +66,14 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       maxAge: 7200,
     });
   }
+  await registerRequestLimit(fastify, config.maxRequestsPerMinute);
   fastify.setErrorHandler(handleError);
   registerBodyParsers(fastify);
   registerProcedures(fastify, dependencies);
   await registerProcessorCallback(fastify, dependencies);
-  fastify.get('/health/live', () => ({ status: 'ok' }));
-  fastify.get('/health/ready', async () => {
-    await sql`select 1`.execute(database).catch(() => {
-      throw new ApiError('SERVICE_UNAVAILABLE', 'database is unreachable');
-    });
-    return { status: 'ok' };
-  });
+  registerHealthRoutes(fastify, database);
+  registerOpenApiRoute(fastify, config.publicUrl, 'session');
+  await registerDesktopAssets(fastify, config.webDirectory);
 
   return {
     fastify,
