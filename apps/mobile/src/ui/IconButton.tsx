@@ -1,0 +1,46 @@
+import { radii, sizes } from '@bank/client/design';
+import type { LucideIcon } from 'lucide-react-native';
+import { Pressable } from 'react-native';
+import { Icon } from './Icon';
+import { createStylesHook } from './theme';
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  isDisabled?: boolean;
+  isFilled?: boolean;
+}
+
+export function IconButton({ icon, label, onPress, isDisabled = false, isFilled = false }: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.button,
+        isFilled && styles.filled,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+    >
+      <Icon icon={icon} size={sizes.largeIcon} />
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  filled: { backgroundColor: colors.panel },
+  pressed: { backgroundColor: colors.panelPressed },
+  disabled: { opacity: 0.3 },
+}));

@@ -1,0 +1,33 @@
+export const ui = {
+  choose: 'Choose',
+  clear: 'Clear',
+  noMatches: 'No matches',
+  showCharacters: 'Show characters',
+  hideCharacters: 'Hide characters',
+  previousYear: 'Previous year',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  nextYear: 'Next year',
+  offline: 'Offline',
+  offlineAsOf: 'Offline · as of {{time}}',
+  loadFailed: "This didn't load",
+  notCached: {
+    title: 'Not available offline',
+    message: "This loads as soon as you're back online.",
+  },
+  discard: {
+    title: 'Discard what you typed?',
+    message: "It hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  period: {
+    label: 'Period',
+    this_month: 'This month',
+    last_month: 'Last month',
+    this_year: 'This year',
+    custom: 'Custom',
+    from: 'From',
+    to: 'To',
+  },
+} as const;

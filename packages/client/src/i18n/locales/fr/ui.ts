@@ -1,0 +1,36 @@
+import type { Translation } from '../../translation';
+import type { ui as english } from '../en/ui';
+
+export const ui: Translation<typeof english> = {
+  choose: 'Choisir',
+  clear: 'Effacer',
+  noMatches: 'Aucun résultat',
+  showCharacters: 'Afficher les caractères',
+  hideCharacters: 'Masquer les caractères',
+  previousYear: 'Année précédente',
+  previousMonth: 'Mois précédent',
+  nextMonth: 'Mois suivant',
+  nextYear: 'Année suivante',
+  offline: 'Hors ligne',
+  offlineAsOf: 'Hors ligne · mise à jour : {{time}}',
+  loadFailed: 'Le chargement a échoué',
+  notCached: {
+    title: 'Indisponible hors ligne',
+    message: 'Les données seront chargées dès le retour de la connexion.',
+  },
+  discard: {
+    title: 'Abandonner votre saisie ?',
+    message: 'Elle n’a pas été enregistrée.',
+    confirm: 'Abandonner',
+    cancel: 'Continuer la saisie',
+  },
+  period: {
+    label: 'Période',
+    this_month: 'Ce mois-ci',
+    last_month: 'Mois dernier',
+    this_year: 'Cette année',
+    custom: 'Autre',
+    from: 'Du',
+    to: 'Au',
+  },
+};
