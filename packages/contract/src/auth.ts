@@ -9,6 +9,8 @@ const passwordSchema = v.pipe(createStringSchema(MAX_PASSWORD_LENGTH), v.minLeng
 export const newPasswordSchema = v.pipe(passwordSchema, v.minLength(MIN_PASSWORD_LENGTH));
 const secretSchema = createTextSchema(1, 200);
 const isRootedSchema = v.optional(v.boolean(), false);
+/** The phone's language. It becomes the preference of a user who has none yet. */
+const initialLanguageSchema = v.optional(v.picklist(LANGUAGES));
 
 const profileSchema = v.object({
   user: v.object({
@@ -82,8 +84,7 @@ export const authContract = {
         password: passwordSchema,
         device: v.nullish(deviceCredentialSchema, null),
         isRooted: isRootedSchema,
-        /** The phone's language. It becomes the preference of a user who has none yet. */
-        language: v.optional(v.picklist(LANGUAGES)),
+        language: initialLanguageSchema,
       }),
     )
     .output(v.variant('status', [signedInSchema, smsChallengeSchema])),
@@ -113,7 +114,7 @@ export const authContract = {
     PUBLIC,
     "Exchange the operator's one-time code for an SMS code",
   )
-    .input(v.object({ username: usernameSchema, setupCode: secretSchema }))
+    .input(v.object({ username: usernameSchema, setupCode: secretSchema, language: initialLanguageSchema }))
     .output(smsChallengeSchema),
   completePasswordSetup: defineProcedure(
     'POST',

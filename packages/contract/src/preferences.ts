@@ -12,7 +12,7 @@ export const THEMES = ['system', 'light', 'dark'] as const;
 export const WIDGET_KEYS = ['balances', 'invoices', 'discounts', 'approvals'] as const;
 export type WidgetKey = (typeof WIDGET_KEYS)[number];
 
-const preferencesSchema = v.object({
+export const preferencesSchema = v.object({
   widgets: v.pipe(
     v.array(
       v.object({

@@ -48,3 +48,18 @@ export async function loadUserResolver(
   const names = new Map(users.map(({ id, displayName }) => [id, displayName]));
   return (id) => ({ id, displayName: names.get(id) ?? '' });
 }
+
+export async function findActiveUserPhone(
+  database: Database,
+  businessId: string,
+  userId: string,
+): Promise<string | undefined> {
+  const user = await database
+    .selectFrom('users')
+    .select('phone')
+    .where('businessId', '=', businessId)
+    .where('id', '=', userId)
+    .where('isActive', '=', true)
+    .executeTakeFirst();
+  return user?.phone;
+}

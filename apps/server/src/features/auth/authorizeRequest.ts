@@ -1,0 +1,108 @@
+import { authContract, type AccessPolicy } from '@bank/contract';
+import type { FastifyRequest } from 'fastify';
+import { ApiError } from '../../apiError';
+import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
+import type { Database } from '../../database/schema';
+import type { Dependencies } from '../../dependencies';
+import type { Principal } from '../../http/api';
+import { createScope, type Session } from '../../scope';
+import { findActiveApiKey } from './apiKeys';
+import { assertCsrfProtection, sessionCookie } from './cookies';
+import { hashSecret } from './secrets';
+import { recordActivity } from './sessions';
+import { ACCESS_TOKEN_LIFETIME_SECONDS, findSessionError, selectSessionStates } from './sessionState';
+import { hasElapsed } from './time';
+import { toApprovalLimit } from './userRecords';
+
+const ACTIVITY_WRITE_INTERVAL_SECONDS = 5;
+// That request states the time of the activity itself.
+const RECORD_ACTIVITY_PATH = authContract.recordActivity['~orpc'].route.path;
+
+const selectSession = definePreparedQuery((database, bindParameter: BindParameter<{ tokenHash: Buffer }>) =>
+  selectSessionStates(database)
+    .innerJoin('sessionTokens', 'sessionTokens.sessionId', 'sessions.id')
+    .innerJoin('businesses', 'businesses.id', 'sessions.businessId')
+    .select(['issuedAt', 'refreshRequestId', 'timeZone', 'displayName', 'roles', 'approvalLimit'])
+    .select(['deviceId', 'publicKey', 'isRooted'])
+    .where('accessTokenHash', '=', bindParameter('tokenHash')),
+);
+
+function readBearerToken({ headers }: FastifyRequest): string | undefined {
+  return /^bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+}
+
+async function loadActiveSession(database: Database, token: string | undefined, isPhone: boolean, now: Date) {
+  const [row] = token ? await selectSession(database, { tokenHash: hashSecret(token) }) : [];
+  if (!row || isPhone !== (row.browser === null))
+    throw new ApiError('UNAUTHORIZED', 'access token or session cookie is missing or unknown');
+  const sessionError = findSessionError(row, now);
+  if (sessionError) throw sessionError;
+  if (isPhone && (row.refreshRequestId !== null || hasElapsed(ACCESS_TOKEN_LIFETIME_SECONDS, row.issuedAt, now)))
+    throw new ApiError('ACCESS_TOKEN_EXPIRED', 'access token is expired or replaced');
+  return row;
+}
+
+function assertPolicy({ user, device }: Session, { access, role, blocksRootedDevice }: AccessPolicy): void {
+  if (access === 'phone' && !device) throw new ApiError('PHONE_REQUIRED', 'procedure requires a phone session');
+  if (role && !user.roles.includes(role)) throw new ApiError('ROLE_REQUIRED', `procedure requires role ${role}`);
+  if (blocksRootedDevice && device?.isRooted)
+    throw new ApiError('DEVICE_ROOTED', 'procedure is blocked on a rooted or jailbroken device');
+}
+
+async function authorizeSession(
+  { database, clock, config }: Dependencies,
+  request: FastifyRequest,
+  policy: AccessPolicy,
+): Promise<Session> {
+  const now = clock.getNow();
+  const bearerToken = readBearerToken(request);
+  const isPhone = bearerToken !== undefined;
+  const isRead = request.method === 'GET' || request.method === 'HEAD';
+  const row = await loadActiveSession(database, bearerToken ?? sessionCookie.readValue(config, request), isPhone, now);
+  if (!isPhone && !isRead) assertCsrfProtection(config, request);
+
+  const { userId, displayName, roles, deviceId, publicKey, isRooted } = row;
+  const session: Session = {
+    ...createScope({ id: row.businessId, timeZone: row.timeZone }, now),
+    sessionId: row.sessionId,
+    user: { id: userId, displayName, roles, approvalLimit: toApprovalLimit(row.approvalLimit) },
+    device: isPhone ? { id: deviceId, publicKey, isRooted } : null,
+  };
+  assertPolicy(session, policy);
+
+  const isActivityDue = !isRead && hasElapsed(ACTIVITY_WRITE_INTERVAL_SECONDS, row.lastActiveAt, now);
+  if (isActivityDue && request.routeOptions.url !== RECORD_ACTIVITY_PATH) await recordActivity(database, session, now);
+  return session;
+}
+
+async function authorizeApiKey(
+  { database, clock }: Dependencies,
+  request: FastifyRequest,
+  kind: 'supplier' | 'bank',
+): Promise<Principal> {
+  const apiKey = readBearerToken(request);
+  const key = apiKey === undefined ? undefined : await findActiveApiKey(database, apiKey);
+  if (key?.kind !== kind)
+    throw new ApiError('UNAUTHORIZED', `header Authorization must be "Bearer" and an active ${kind} API key`);
+  if (kind === 'bank') return { kind };
+  if (key.businessId === null || key.timeZone === null) throw new Error('supplier API key has no businessId');
+  return { kind, scope: createScope({ id: key.businessId, timeZone: key.timeZone }, clock.getNow()) };
+}
+
+/** Authenticates `request` and enforces `policy`, with one database read. */
+export async function authorizeRequest(
+  dependencies: Dependencies,
+  request: FastifyRequest,
+  policy: AccessPolicy,
+): Promise<Principal> {
+  switch (policy.access) {
+    case 'public':
+      return { kind: 'anonymous' };
+    case 'session':
+    case 'phone':
+      return { kind: 'user', scope: await authorizeSession(dependencies, request, policy) };
+    case 'supplier':
+    case 'bank':
+      return authorizeApiKey(dependencies, request, policy.access);
+  }
+}

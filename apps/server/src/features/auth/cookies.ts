@@ -1,0 +1,46 @@
+import { CSRF_HEADER } from '@bank/contract';
+import type { CookieSerializeOptions } from '@fastify/cookie';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from '../../apiError';
+import type { ServerConfig } from '../../config';
+
+function isHttps({ publicUrl }: ServerConfig): boolean {
+  return /^https:/i.test(publicUrl);
+}
+
+/** The __Host- prefix stops a sibling subdomain from setting the cookie. Browsers accept it over HTTPS only. */
+function getCookieName(config: ServerConfig, baseName: string): string {
+  return isHttps(config) ? `__Host-${baseName}` : baseName;
+}
+
+function getCookieOptions(config: ServerConfig): CookieSerializeOptions {
+  return { httpOnly: true, sameSite: 'strict', secure: isHttps(config), path: '/' };
+}
+
+/** Without `maxAgeSeconds`, the cookie ends when the browser closes. */
+export function defineCookie(baseName: string, maxAgeSeconds?: number) {
+  return {
+    readValue: (config: ServerConfig, request: FastifyRequest) => request.cookies[getCookieName(config, baseName)],
+    setValue(config: ServerConfig, reply: FastifyReply, value: string): void {
+      reply.setCookie(getCookieName(config, baseName), value, { ...getCookieOptions(config), maxAge: maxAgeSeconds });
+    },
+    clearValue(config: ServerConfig, reply: FastifyReply): void {
+      reply.clearCookie(getCookieName(config, baseName), getCookieOptions(config));
+    },
+  };
+}
+
+export const sessionCookie = defineCookie('bank_session');
+
+function isSameOrigin(config: ServerConfig, { headers, protocol, host }: FastifyRequest): boolean {
+  const { origin, 'sec-fetch-site': fetchSite } = headers;
+  if (fetchSite !== undefined) return fetchSite === 'same-origin';
+  // A browser sends at least one of the two headers with every request other than GET.
+  return origin === undefined || origin === `${protocol}://${host}` || origin === new URL(config.publicUrl).origin;
+}
+
+/** Refuses a cookie-authenticated request that a page of another origin could have sent. */
+export function assertCsrfProtection(config: ServerConfig, request: FastifyRequest): void {
+  if (request.headers[CSRF_HEADER] !== '1') throw new ApiError('FORBIDDEN', `header ${CSRF_HEADER} must be "1"`);
+  if (!isSameOrigin(config, request)) throw new ApiError('FORBIDDEN', 'a cross-origin request cannot use a cookie');
+}

@@ -1,0 +1,20 @@
+import type { Profile } from '@bank/contract';
+import type { Database } from '../../database/schema';
+import { getBusiness } from '../businesses/directory';
+import { maskPhone, toApprovalLimit, type UserRecord } from './userRecords';
+
+export async function buildProfile(database: Database, user: UserRecord, now: Date): Promise<Profile> {
+  const { id, name, timeZone } = await getBusiness(database, user.businessId);
+  return {
+    user: {
+      id: user.id,
+      username: user.username,
+      displayName: user.displayName,
+      maskedPhone: maskPhone(user.phone),
+      roles: user.roles,
+      approvalLimit: toApprovalLimit(user.approvalLimit),
+    },
+    business: { id, name, timeZone },
+    serverTime: now.toISOString(),
+  };
+}

@@ -1,0 +1,56 @@
+import { createTextSchema, moneyInputSchema, newPasswordSchema, usernameSchema } from '@bank/contract';
+import { USER_ROLES } from '@bank/domain';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import * as v from 'valibot';
+import { APPROVAL_LIMIT_CURRENCY } from './userRecords';
+
+/** Outputs E.164. A number without a country code is read as one of `country`. */
+function createPhoneSchema(country: string) {
+  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  return v.pipe(
+    createTextSchema(1, 50),
+    v.rawTransform(({ dataset: { value }, addIssue, NEVER }): string => {
+      // Address books copy a number with invisible direction marks around it.
+      const phone = parsePhoneNumberFromString(value.replace(/\p{Cf}/gu, ''), { defaultCountry, extract: false });
+      if (phone?.isValid() && !phone.ext) return phone.number;
+      addIssue({ message: `Invalid phone number: Expected a number such as +49 171 3920012 but received "${value}"` });
+      return NEVER;
+    }),
+  );
+}
+
+/** `country` is that of the user's business. */
+export function createUserSchemas(country: string) {
+  const editableEntries = {
+    displayName: createTextSchema(1, 100),
+    phone: createPhoneSchema(country),
+    roles: v.pipe(
+      v.array(v.picklist(USER_ROLES)),
+      v.transform((roles) => USER_ROLES.filter((role) => roles.includes(role))),
+    ),
+    approvalLimit: v.pipe(
+      v.object({ ...moneyInputSchema.entries, currency: v.literal(APPROVAL_LIMIT_CURRENCY) }),
+      v.transform(({ minorUnits }) => minorUnits),
+    ),
+  };
+  return {
+    changesSchema: v.pipe(
+      v.partial(v.object(editableEntries)),
+      v.check(
+        (changes) => Object.values<unknown>(changes).some((value) => value !== undefined),
+        `Invalid changes: Expected at least one of ${Object.keys(editableEntries).join(', ')}`,
+      ),
+    ),
+    newUserSchema: v.object({
+      ...editableEntries,
+      username: v.pipe(
+        usernameSchema,
+        v.regex(
+          /^[a-z0-9._@+-]+$/,
+          ({ received }) => `Invalid username: Expected only a-z, 0-9 and . _ @ + - but received ${received}`,
+        ),
+      ),
+      password: v.optional(newPasswordSchema),
+    }),
+  };
+}

@@ -1,0 +1,53 @@
+import { createTextSchema } from '@bank/contract';
+import { isCountryCode, isTimeZone } from '@bank/domain';
+import * as v from 'valibot';
+import type { Database } from '../../database/schema';
+import { runInTransaction } from '../../database/transaction';
+import { parseInput } from '../../parseInput';
+import { recordAuditEvents } from '../audit/auditEvents';
+import type { Business } from './directory';
+
+// The lengths are those of a debtor's name and structured address in pain.001.
+const businessSchema = v.object({
+  name: createTextSchema(1, 70),
+  timeZone: v.pipe(
+    v.string(),
+    v.trim(),
+    v.check(
+      // PostgreSQL reads an offset such as "+01:00" with the opposite sign.
+      (name) => /^[a-z]/i.test(name) && isTimeZone(name),
+      ({ received }) => `Invalid time zone: Expected an IANA name such as Europe/Berlin but received ${received}`,
+    ),
+  ),
+  street: createTextSchema(1, 70),
+  postalCode: createTextSchema(1, 16),
+  town: createTextSchema(1, 35),
+  country: v.pipe(
+    v.string(),
+    v.trim(),
+    v.toUpperCase(),
+    v.check(
+      isCountryCode,
+      ({ received }) => `Invalid country: Expected an ISO 3166-1 alpha-2 code but received ${received}`,
+    ),
+  ),
+});
+
+export async function createBusiness(
+  database: Database,
+  input: v.InferInput<typeof businessSchema>,
+  now: Date,
+): Promise<Business> {
+  const fields = parseInput(businessSchema, input);
+  return runInTransaction(database, async (transaction) => {
+    const business = await transaction
+      .insertInto('businesses')
+      .values({ ...fields, createdAt: now })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await recordAuditEvents(transaction, [
+      { businessId: business.id, subjectId: business.id, type: 'business.created', details: fields, occurredAt: now },
+    ]);
+    return business;
+  });
+}
