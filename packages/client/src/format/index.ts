@@ -1,0 +1,1 @@
+export { createFormatter, useFormat, type Formatter } from './formatter';

@@ -1,0 +1,36 @@
+import type { Translation } from '../../translation';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  appName: 'Corporate Bank',
+  cancel: 'Abbrechen',
+  save: 'Speichern',
+  done: 'Fertig',
+  close: 'Schließen',
+  back: 'Zurück',
+  confirm: 'Bestätigen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  edit: 'Bearbeiten',
+  retry: 'Erneut versuchen',
+  refresh: 'Aktualisieren',
+  search: 'Suchen',
+  loading: 'Wird geladen',
+  signOut: 'Abmelden',
+  offline: 'Sie sind offline',
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  yesterday: 'Gestern',
+  asOf: 'Stand {{time}}',
+  sections: {
+    home: 'Start',
+    accounts: 'Konten',
+    invoices: 'Rechnungen',
+    payments: 'Zahlungen',
+    approvals: 'Freigaben',
+    payees: 'Empfänger',
+    discounts: 'Nachlässe',
+    exports: 'Exporte',
+    settings: 'Einstellungen',
+  },
+};

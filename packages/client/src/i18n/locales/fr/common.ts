@@ -1,0 +1,36 @@
+import type { Translation } from '../../translation';
+import type { common as english } from '../en/common';
+
+export const common: Translation<typeof english> = {
+  appName: 'Corporate Bank',
+  cancel: 'Annuler',
+  save: 'Enregistrer',
+  done: 'Terminé',
+  close: 'Fermer',
+  back: 'Retour',
+  confirm: 'Confirmer',
+  continue: 'Continuer',
+  delete: 'Supprimer',
+  edit: 'Modifier',
+  retry: 'Réessayer',
+  refresh: 'Actualiser',
+  search: 'Rechercher',
+  loading: 'Chargement',
+  signOut: 'Se déconnecter',
+  offline: 'Vous êtes hors ligne',
+  today: 'Aujourd’hui',
+  tomorrow: 'Demain',
+  yesterday: 'Hier',
+  asOf: 'mis à jour : {{time}}',
+  sections: {
+    home: 'Accueil',
+    accounts: 'Comptes',
+    invoices: 'Factures',
+    payments: 'Paiements',
+    approvals: 'Validations',
+    payees: 'Bénéficiaires',
+    discounts: 'Remises',
+    exports: 'Exports',
+    settings: 'Réglages',
+  },
+};

@@ -1,0 +1,2 @@
+export * from './usePreferences';
+export * from './widgets';

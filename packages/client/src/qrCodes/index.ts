@@ -1,0 +1,3 @@
+export { useApprovalCode } from './useApprovalCode';
+export type { DisplayedCode } from './useDisplayedCode';
+export { useLoginCode } from './useLoginCode';

@@ -1,0 +1,15 @@
+export type { PlatformAdapters, ToastMessage } from './adapters';
+export { ClientProvider } from './ClientProvider';
+export { createClientCore, type Client, type ClientCore } from './createClientCore';
+export { createDesktopClient, type DesktopClient } from './createDesktopClient';
+export { isIdleTimeoutExceeded } from './idleTimer';
+export * from './sessionHooks';
+export type { Appearance, SessionEndReason } from './sessionStore';
+export { createThrottle, waitForDelay } from './timers';
+export { useClient, useSessionState } from './useClient';
+export { useDownloadFile } from './useDownloadFile';
+export { createKeyValueStore, type KeyValueStore, type StoredItems, type UserStorage } from './userStorage';
+export { useSecondsLeft } from './useSecondsLeft';
+export { useStoredPreferences } from './useStoredPreferences';
+export { useToast } from './useToast';
+export { useWriteBlock } from './useWriteBlock';
