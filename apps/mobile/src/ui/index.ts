@@ -5,6 +5,7 @@ export { ButtonRow } from './ButtonRow';
 export { Checkbox } from './Checkbox';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DateField } from './DateField';
+export { DetailList } from './DetailList';
 export { DetailRow } from './DetailRow';
 export { DiscardGuard } from './DiscardGuard';
 export { EmptyState } from './EmptyState';

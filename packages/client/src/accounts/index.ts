@@ -1,1 +1,3 @@
+export * from './describeAccount';
 export * from './useAccounts';
+export * from './useTransactions';

@@ -1,1 +1,55 @@
-export const queries = {} as const;
+export const queries = {
+  history: 'Query history',
+  reasons: {
+    price: 'Price',
+    quantity: 'Quantity',
+    not_received: 'Not received',
+    other: 'Other',
+  },
+  statuses: {
+    open: 'Awaiting reply',
+    answered: 'Answered',
+    closed: 'Closed',
+  },
+  form: {
+    title: 'Query {{number}}',
+    reason: 'Reason',
+    reasonRequired: 'Choose a reason',
+    line: 'Invoice line (optional)',
+    wholeInvoice: 'Whole invoice',
+    message: 'Message',
+    explanation: "The invoice can't be paid until the supplier answers or the query is closed.",
+    tooShort_one: 'Write a message',
+    tooShort_other: 'Write at least {{count}} characters',
+    tooLong: 'Use at most {{maxLength}} characters',
+    priceIncreaseMessage:
+      'The unit price on this line is {{price}}, {{percent}} more than the {{previousPrice}} on invoice {{number}}. Please explain the increase or send a credit note for the difference.',
+    send: 'Send query',
+    sent: 'Query sent',
+  },
+  conflict: {
+    title: 'Cancel the payment first?',
+    message:
+      "This invoice is in a payment that hasn't been sent yet. It can be queried once that payment is cancelled.",
+    scope_one: 'The payment of {{amount}} covers only this invoice.',
+    scope_other: 'The payment of {{amount}} covers {{count}} invoices, which will all stay unpaid.',
+    confirm: 'Cancel payment and send query',
+    keep: 'Keep payment',
+  },
+  thread: {
+    line: 'Line {{number}}: {{description}}',
+    reply: 'Reply',
+    replyLabel: 'Your reply',
+    replyHint: 'Payment is on hold until the supplier answers.',
+    sendReply: 'Send reply',
+    replySent: 'Reply sent',
+    close: 'Close query',
+    closeTitle: 'Close this query?',
+    closeMessage: 'It will no longer hold up payment, and neither you nor the supplier can reply to it.',
+    closed: 'Query closed',
+  },
+  credits: {
+    credit_note: 'Credit note {{number}}',
+    applied_credit: 'Credit from {{number}}',
+  },
+} as const;

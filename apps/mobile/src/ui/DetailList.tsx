@@ -1,0 +1,13 @@
+import type { DetailItem } from '@bank/client/presentation';
+import { DetailRow } from './DetailRow';
+import { Panel } from './Panel';
+
+export function DetailList({ items }: { items: readonly DetailItem[] }) {
+  return (
+    <Panel>
+      {items.map(({ caption, ...item }, index) => (
+        <DetailRow key={index} {...item} note={caption} />
+      ))}
+    </Panel>
+  );
+}

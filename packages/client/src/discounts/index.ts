@@ -1,0 +1,2 @@
+export * from './describeDiscounts';
+export * from './useDiscounts';

@@ -1,0 +1,2 @@
+export * from './useExportForm';
+export * from './useFileDownload';

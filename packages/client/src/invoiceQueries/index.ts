@@ -1,0 +1,3 @@
+export * from './describeQueryHistory';
+export * from './useQueryForm';
+export * from './useQueryReply';

@@ -1,0 +1,2 @@
+export { getPresetRange, limitRange, type DateRange } from './dateRanges';
+export * from './usePeriod';

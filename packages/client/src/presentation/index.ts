@@ -1,0 +1,2 @@
+export * from './describeDeadline';
+export * from './presentation';
