@@ -13,6 +13,7 @@ export const approvals: Translation<typeof english> = {
   reject: 'Ablehnen',
   rejectQuestion: 'Diese Zahlung ablehnen?',
   rejectConfirm: 'Zahlung ablehnen',
+  scan: 'Zum Freigeben scannen',
   rejectReason: 'Grund (optional)',
   rejectReasonHint: '{{name}} sieht diesen Text',
   rejected: 'Zahlung abgelehnt',

@@ -19,7 +19,7 @@ export const payees: Translation<typeof english> = {
   incomplete: 'Zum Speichern bitte prüfen: {{fields}}',
   optionalField: '{{label}} (optional)',
   nameHint: 'Wie bei der Bank des Empfängers hinterlegt',
-  chooseCountry: 'Land auswählen',
+  accountKind: 'Kontoart',
   accountKinds: {
     iban: 'Mit IBAN',
     accountNumber: 'Ohne IBAN',

@@ -113,13 +113,13 @@ export const payments: Translation<typeof english> = {
   payInvoices: {
     title: 'Rechnungen bezahlen',
     dueOn: 'Fällig am {{date}}',
-    payPart: 'Teilbetrag zahlen',
-    payPartOf: 'Teilbetrag für {{number}} zahlen',
-    payInFull: 'Vollständig zahlen',
+    payPart: 'Teilbetrag für {{number}} zahlen',
+    payInFull: '{{number}} vollständig zahlen',
+    maximum: 'Höchstens {{amount}}',
     amountFor: 'Betrag für {{number}}',
     remainder: '{{amount}} bleiben offen',
     remainderWithoutDiscount: '{{amount}} bleiben offen. Skonto gibt es nur bei vollständiger Zahlung.',
-    remove: 'Entfernen',
+    remove: '{{number}} entfernen',
   },
   transfer: {
     choosePayee: 'Empfänger auswählen',
@@ -156,6 +156,7 @@ export const payments: Translation<typeof english> = {
   result: {
     title: 'Zahlungsstatus',
     sentForApproval: 'Zur Freigabe gesendet',
+    saved: '{{amount}} gespart',
   },
   drafts: {
     saved: 'Entwurf gespeichert',

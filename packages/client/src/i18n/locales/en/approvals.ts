@@ -10,6 +10,7 @@ export const approvals = {
   reject: 'Reject',
   rejectQuestion: 'Reject this payment?',
   rejectConfirm: 'Reject payment',
+  scan: 'Scan to approve',
   rejectReason: 'Reason (optional)',
   rejectReasonHint: '{{name}} will see this',
   rejected: 'Payment rejected',
@@ -21,7 +22,7 @@ export const approvals = {
   totalChanged: 'The total was {{submittedTotal}} and is now {{total}}.',
   accountFlags: {
     new: 'First payment to this account',
-    changed: 'This payee’s account has changed',
+    changed: "This payee's account has changed",
   },
   accountFlagHint: 'If in doubt, call the payee on a number you already know.',
 } as const;

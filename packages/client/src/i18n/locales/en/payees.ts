@@ -16,7 +16,7 @@ export const payees = {
   incomplete: 'To save, check: {{fields}}',
   optionalField: '{{label}} (optional)',
   nameHint: 'As it appears on their bank account',
-  chooseCountry: 'Choose a country',
+  accountKind: 'Kind of account',
   accountKinds: {
     iban: 'With IBAN',
     accountNumber: 'Without IBAN',

@@ -39,7 +39,7 @@ export const payments = {
     draft: 'This payment has not been sent.',
     pending_approval: 'No money leaves the account until it is approved.',
     scheduled: 'It will be sent on {{date}}. You can cancel it until then.',
-    processing: 'We’re waiting for the bank to confirm. You don’t need to wait or pay again.',
+    processing: "We're waiting for the bank to confirm. You don't need to wait or pay again.",
     executed: 'The bank has confirmed the payment.',
     rejected: 'An approver turned this payment down. No money was sent.',
     failed: 'No money left your account.',
@@ -54,10 +54,10 @@ export const payments = {
   },
   failures: {
     insufficient_funds: 'Insufficient funds',
-    invalid_account: 'The recipient’s account number is wrong',
-    closed_account: 'The recipient’s account is closed',
+    invalid_account: "The recipient's account number is wrong",
+    closed_account: "The recipient's account is closed",
     blocked_account: 'The account is blocked for payments',
-    invalid_bank: 'The recipient’s bank could not be identified',
+    invalid_bank: "The recipient's bank could not be identified",
     name_mismatch: 'The name does not match the account',
     invalid_details: 'Payment details are missing or wrong',
     amount_not_allowed: 'The bank does not allow this amount',
@@ -110,13 +110,13 @@ export const payments = {
   payInvoices: {
     title: 'Pay invoices',
     dueOn: 'Due {{date}}',
-    payPart: 'Pay part',
-    payPartOf: 'Pay part of {{number}}',
-    payInFull: 'Pay in full',
+    payPart: 'Pay part of {{number}}',
+    payInFull: 'Pay {{number}} in full',
+    maximum: 'Up to {{amount}}',
     amountFor: 'Amount for {{number}}',
     remainder: '{{amount}} stays open',
     remainderWithoutDiscount: '{{amount}} stays open. Only paying in full earns the discount.',
-    remove: 'Remove',
+    remove: 'Remove {{number}}',
   },
   transfer: {
     choosePayee: 'Choose a payee',
@@ -132,7 +132,7 @@ export const payments = {
     approvalByAnyone: 'After you confirm, it goes to an approver.',
     noApproverTitle: 'No one can approve this payment',
     noApprover:
-      'It needs a second person’s approval, and your business has no other approver. The bank can add one or raise your limit. Save a draft to send it later.',
+      "It needs a second person's approval, and your business has no other approver. The bank can add one or raise your limit. Save a draft to send it later.",
     lostDiscount: 'This date loses {{amount}} in discounts. Pay today to keep it.',
     unavailable: 'There is no payment to review',
   },
@@ -146,13 +146,14 @@ export const payments = {
   submission: {
     unresolvedTitle: 'Checking your last payment',
     unresolved:
-      'We haven’t heard whether it arrived. Don’t pay again: we keep checking, also after you reopen the app.',
+      "We haven't heard whether it arrived. Don't pay again: we keep checking, also after you reopen the app.",
     notReceived: 'Your payment did not reach the bank. It is saved as a draft.',
     keptAsDraft: 'Nothing was sent. The payment is saved as a draft.',
   },
   result: {
     title: 'Payment status',
     sentForApproval: 'Sent for approval',
+    saved: 'You saved {{amount}}',
   },
   drafts: {
     saved: 'Draft saved',

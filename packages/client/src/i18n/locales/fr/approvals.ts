@@ -13,6 +13,7 @@ export const approvals: Translation<typeof english> = {
   reject: 'Refuser',
   rejectQuestion: 'Refuser ce paiement\u00a0?',
   rejectConfirm: 'Refuser le paiement',
+  scan: 'Scanner pour valider',
   rejectReason: 'Motif (facultatif)',
   rejectReasonHint: '{{name}} verra ce message',
   rejected: 'Paiement refusé',

@@ -19,7 +19,7 @@ export const payees: Translation<typeof english> = {
   incomplete: 'Pour enregistrer, vérifiez\u00a0: {{fields}}',
   optionalField: '{{label}} (facultatif)',
   nameHint: 'Tel qu’il figure sur son compte bancaire',
-  chooseCountry: 'Choisissez un pays',
+  accountKind: 'Type de compte',
   accountKinds: {
     iban: 'Avec IBAN',
     accountNumber: 'Sans IBAN',

@@ -113,13 +113,13 @@ export const payments: Translation<typeof english> = {
   payInvoices: {
     title: 'Payer des factures',
     dueOn: 'Échéance le {{date}}',
-    payPart: 'Payer une partie',
-    payPartOf: 'Payer une partie de {{number}}',
-    payInFull: 'Payer en totalité',
+    payPart: 'Payer une partie de {{number}}',
+    payInFull: 'Payer {{number}} en totalité',
+    maximum: '{{amount}} au maximum',
     amountFor: 'Montant pour {{number}}',
     remainder: 'Il restera {{amount}} à payer',
     remainderWithoutDiscount: 'Il restera {{amount}} à payer. Seul le paiement intégral donne droit à l’escompte.',
-    remove: 'Retirer',
+    remove: 'Retirer {{number}}',
   },
   transfer: {
     choosePayee: 'Choisissez un bénéficiaire',
@@ -157,6 +157,7 @@ export const payments: Translation<typeof english> = {
   result: {
     title: 'État du paiement',
     sentForApproval: 'Envoyé pour validation',
+    saved: '{{amount}} économisés',
   },
   drafts: {
     saved: 'Brouillon enregistré',

@@ -1,0 +1,58 @@
+import type { ApprovalDetail, ApprovalSummary } from '@bank/contract';
+import { describeQuotedOrder, describeVerification, type OrderDescription } from '../payments';
+import { compactItems, type NoticeContent, type Presentation } from '../presentation';
+
+/** Returns who created the order and what it pays, in one short line. */
+export function describeApprovalOrigin(
+  { createdBy, invoiceCount, type }: ApprovalSummary,
+  { t }: Presentation,
+): string {
+  const purpose = invoiceCount > 0 ? t('payments.invoiceCount', { count: invoiceCount }) : t(`payments.types.${type}`);
+  return `${t('approvals.createdBy', { name: createdBy.displayName })} · ${purpose}`;
+}
+
+/** Describes the discount that waiting has cost already, and the one that it is about to cost. */
+export function describeApprovalDiscounts(
+  { total, submittedTotal, discountAtRisk }: ApprovalSummary,
+  { t, format }: Presentation,
+): NoticeContent[] {
+  return compactItems<NoticeContent>([
+    total.minorUnits !== submittedTotal.minorUnits && {
+      tone: 'warning',
+      title: t('approvals.totalChangedTitle'),
+      message: t('approvals.totalChanged', {
+        submittedTotal: format.formatMoney(submittedTotal),
+        total: format.formatMoney(total),
+      }),
+    },
+    discountAtRisk && {
+      tone: 'warning',
+      message: t('approvals.discountAtRisk', {
+        date: format.formatDayMonth(discountAtRisk.until),
+        amount: format.formatMoney(discountAtRisk.amount),
+      }),
+    },
+  ]);
+}
+
+export function describeApproval(approval: ApprovalDetail, presentation: Presentation): OrderDescription {
+  const { t, format } = presentation;
+  const { createdBy, createdAt, payeeAccountFlag, payeeVerification } = approval;
+  const description = describeQuotedOrder(approval.quote, approval.sourceAccount, presentation);
+  return {
+    ...description,
+    termItems: [
+      { label: t('payments.fields.createdBy'), value: createdBy.displayName, note: format.formatDateTime(createdAt) },
+      ...description.termItems,
+    ],
+    notices: compactItems<NoticeContent>([
+      payeeAccountFlag && {
+        tone: payeeAccountFlag === 'changed' ? 'danger' : 'warning',
+        title: t(`approvals.accountFlags.${payeeAccountFlag}`),
+        message: t('approvals.accountFlagHint'),
+      },
+      payeeVerification && describeVerification(payeeVerification, presentation),
+      ...describeApprovalDiscounts(approval, presentation),
+    ]),
+  };
+}

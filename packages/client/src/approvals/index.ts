@@ -1,0 +1,3 @@
+export { describeApproval, describeApprovalDiscounts, describeApprovalOrigin } from './describeApproval';
+export { useApproveOrder, useDecisionBlocks, useRejectOrder } from './useApprovalDecision';
+export { useApproval, useApprovalCounts, useApprovalList } from './useApprovals';

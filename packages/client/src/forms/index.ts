@@ -1,0 +1,2 @@
+export { useResultToasts } from './useResultToasts';
+export { useRetainedValues } from './useRetainedValues';

@@ -1,0 +1,64 @@
+import type { RunSuggestion } from '@bank/contract';
+import { findInvoiceBlock, negateMoney, type Money } from '@bank/domain';
+import type { TonedLabel } from '../design';
+import { compactItems, type DetailItem, type NoticeContent, type Presentation } from '../presentation';
+import type { RunRow, RunSummary } from './runSelection';
+
+const tonesByReason = {
+  due: 'neutral',
+  discount: 'positive',
+  due_over_budget: 'danger',
+  discount_over_budget: 'warning',
+  can_wait: 'neutral',
+  other_currency: 'neutral',
+  run_full: 'warning',
+} as const;
+
+/** Describes why the suggestion includes or omits an invoice. */
+export function describeRunReason(
+  { invoice, reason, tier, discount }: RunRow,
+  { t, format, today }: Presentation,
+): TonedLabel {
+  if (reason === 'blocked')
+    return { label: t(`runs.reasons.${findInvoiceBlock(invoice) ?? 'INVOICE_RESERVED'}`), tone: 'neutral' };
+  const values = {
+    dueDate: format.formatDayMonth(invoice.dueDate),
+    discount: format.formatMoney(discount),
+    until: format.formatDayMonth(tier?.until ?? today),
+  };
+  if (reason === 'due' && invoice.dueDate < today) return { label: t('runs.reasons.overdue', values), tone: 'danger' };
+  return { label: t(`runs.reasons.${reason}`, values), tone: tonesByReason[reason] };
+}
+
+export function describeBudget(
+  { available, committed, budget }: RunSuggestion,
+  cashToKeep: Money,
+  { t, format }: Presentation,
+): DetailItem[] {
+  const describeDeduction = (label: string, amount: Money) =>
+    amount.minorUnits > 0 && { label, value: format.formatSignedMoney(negateMoney(amount)) };
+  return compactItems<DetailItem>([
+    { label: t('runs.available'), value: format.formatMoney(available) },
+    describeDeduction(t('runs.committed'), committed),
+    describeDeduction(t('runs.cashToKeep'), cashToKeep),
+    { label: t('runs.budget'), value: format.formatMoney(budget), isTotal: true },
+  ]);
+}
+
+export function describeRunNotices(
+  { unusedCredit }: RunSuggestion,
+  { amountOverBudget, omittedDueCount }: RunSummary,
+  { t, format }: Presentation,
+): NoticeContent[] {
+  return compactItems<NoticeContent>([
+    amountOverBudget.minorUnits > 0 && {
+      tone: 'warning',
+      message: t('runs.overBudget', { amount: format.formatMoney(amountOverBudget) }),
+    },
+    omittedDueCount > 0 && { tone: 'warning', message: t('runs.dueLeftOut', { count: omittedDueCount }) },
+    unusedCredit.minorUnits > 0 && {
+      tone: 'neutral',
+      message: t('runs.unusedCredit', { amount: format.formatMoney(unusedCredit) }),
+    },
+  ]);
+}

@@ -1,0 +1,3 @@
+export { describeRunReason } from './describeRun';
+export type { RunRow } from './runSelection';
+export { usePaymentRunForm, type PaymentRunForm } from './usePaymentRunForm';

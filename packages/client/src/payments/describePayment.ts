@@ -1,0 +1,128 @@
+import type { Account, PaymentDetail, PaymentSummary } from '@bank/contract';
+import { sumMoney } from '@bank/domain';
+import type { Tone, TonedLabel } from '../design';
+import { compactItems, type DetailItem, type NoticeContent, type Presentation } from '../presentation';
+import type { OrderDescription } from './describeReview';
+import { describeCharges, describeTerms, formatRate } from './describeTerms';
+import { getOrderState, getPaymentState, type OrderState } from './paymentState';
+
+const tonesByState: Record<OrderState, Tone> = {
+  draft: 'neutral',
+  pending_approval: 'warning',
+  scheduled: 'neutral',
+  processing: 'neutral',
+  executed: 'positive',
+  partly_executed: 'warning',
+  rejected: 'danger',
+  failed: 'danger',
+  returned: 'danger',
+  cancelled: 'neutral',
+};
+
+function describeState(state: OrderState, { t }: Presentation): TonedLabel {
+  return { label: t(`payments.states.${state}`), tone: tonesByState[state] };
+}
+
+export function describePaymentStatus(payment: PaymentSummary, presentation: Presentation): TonedLabel {
+  return describeState(getPaymentState(payment), presentation);
+}
+
+/** Returns what the payment is for, in one short line. */
+export function describePurpose({ invoiceCount, reference, type }: PaymentSummary, { t }: Presentation): string {
+  if (invoiceCount > 1 || (invoiceCount === 1 && reference === ''))
+    return t('payments.invoiceCount', { count: invoiceCount });
+  return reference || t(`payments.types.${type}`);
+}
+
+function explainState(
+  state: OrderState,
+  { executionDate, failure }: Pick<PaymentSummary, 'executionDate' | 'failure'>,
+  { t, format }: Presentation,
+): NoticeContent {
+  const explanation = t(`payments.stateDescriptions.${state}`, { date: format.formatDate(executionDate) });
+  return {
+    tone: tonesByState[state],
+    title: failure ? t(`payments.failures.${failure.code}`) : undefined,
+    message: compactItems([explanation, failure?.detail]).join('\n'),
+  };
+}
+
+/** Describes the live result of an order. Returns null for an order without payments. */
+export function describeOrderResult(payments: readonly PaymentSummary[], presentation: Presentation) {
+  const { t, format } = presentation;
+  const [firstPayment] = payments;
+  if (!firstPayment) return null;
+  const { destination, executionDate, amount } = firstPayment;
+  const state = getOrderState(payments);
+  const status = describeState(state, presentation);
+  const failure = payments.find((payment) => getPaymentState(payment) === state)?.failure ?? null;
+  const executedPayments = payments.filter((payment) => getPaymentState(payment) === 'executed');
+  const earnedDiscount = sumMoney(
+    executedPayments.map(({ discount }) => discount),
+    amount.currency,
+  );
+  return {
+    state,
+    title: state === 'pending_approval' ? t('payments.result.sentForApproval') : status.label,
+    tone: status.tone,
+    explanation: explainState(state, { executionDate, failure }, presentation),
+    recipientName: destination.name,
+    total: sumMoney(
+      payments.map((payment) => payment.amount),
+      amount.currency,
+    ),
+    saving:
+      earnedDiscount.minorUnits > 0
+        ? ({
+            label: t('payments.result.saved', { amount: format.formatMoney(earnedDiscount) }),
+            tone: 'positive',
+          } as const)
+        : null,
+    isCancellable: payments.every(({ isCancellable }) => isCancellable),
+  };
+}
+
+export interface PaymentDescription extends OrderDescription {
+  status: TonedLabel;
+  history: { title: string; caption: string; note: string | null }[];
+}
+
+export function describePayment(
+  payment: PaymentDetail,
+  sourceAccount: Account | undefined,
+  presentation: Presentation,
+): PaymentDescription {
+  const { t, format } = presentation;
+  const { amount, fee, debit, fxRate, approvedBy, processorRef } = payment;
+  const state = getPaymentState(payment);
+  const rateItem =
+    fxRate === null
+      ? null
+      : {
+          label: t(payment.isDebitEstimated ? 'payments.fields.indicativeRate' : 'payments.fields.finalRate'),
+          value: formatRate(fxRate, fee.currency, amount.currency, presentation),
+        };
+  return {
+    status: describeState(state, presentation),
+    total: amount,
+    recipientName: payment.destination.name,
+    notices: state === 'executed' ? [] : [explainState(state, payment, presentation)],
+    termItems: compactItems<DetailItem>([
+      ...describeTerms([payment], sourceAccount, presentation),
+      { label: t('payments.fields.createdBy'), value: payment.createdBy.displayName },
+      approvedBy && { label: t('payments.fields.approvedBy'), value: approvedBy.displayName },
+      processorRef !== null && { label: t('payments.fields.processorRef'), value: processorRef },
+    ]),
+    chargeItems: debit && isDebitExpected(state) ? describeCharges({ ...payment, debit, rateItem }, presentation) : [],
+    allocations: payment.allocations,
+    history: payment.history.map(({ type, at, actorName, note }) => ({
+      title: t(`payments.events.${type}`),
+      caption: compactItems([format.formatDateTime(at), actorName]).join(' · '),
+      note,
+    })),
+  };
+}
+
+function isDebitExpected(state: OrderState): boolean {
+  return state !== 'rejected' && state !== 'failed' && state !== 'cancelled';
+}

@@ -1,0 +1,100 @@
+import { isApprovalRequired } from '@bank/domain';
+import * as v from 'valibot';
+import { useRetainedValues } from '../forms';
+import { useInvoiceOverview } from '../invoices';
+import { compactItems, usePresentation, type DetailItem, type NoticeContent } from '../presentation';
+import { usePricing } from '../pricing';
+import { useCreateId, useProfile } from '../session';
+import { describeLostDiscount } from './describeReview';
+import { describeDestination, describeQuote } from './describeTerms';
+import type { OrderTemplate } from './order';
+import { previewInvoicePayment } from './previewInvoicePayment';
+import { createOrderValues, ORDER_FORM_STORAGE_KEY, orderValueEntries, useOrderFields } from './useOrderFields';
+import { useSelectedInvoices } from './useSelectedInvoices';
+
+const valuesSchema = v.object({
+  ...orderValueEntries,
+  invoiceIds: v.array(v.string()),
+  removedIds: v.array(v.string()),
+  amountTexts: v.record(v.string(), v.nullable(v.string())),
+});
+
+interface PayInvoicesOptions {
+  invoiceIds?: readonly string[];
+  template?: OrderTemplate | null;
+}
+
+export type PayInvoicesForm = ReturnType<typeof usePayInvoicesForm>;
+
+/** The options are read once, when the form mounts. */
+export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvoicesOptions) {
+  const presentation = usePresentation();
+  const { t, format, today } = presentation;
+  const { user } = useProfile();
+  const pricing = usePricing();
+  const createId = useCreateId();
+  const [values, updateValues] = useRetainedValues({
+    storageKey: ORDER_FORM_STORAGE_KEY,
+    formId: `invoices/${template?.paymentId ?? invoiceIds.join()}`,
+    schema: valuesSchema,
+    createValues() {
+      const items = template && template.instruction.kind !== 'transfer' ? template.instruction.items : [];
+      return {
+        ...createOrderValues(template, createId),
+        invoiceIds: [...new Set([...items.map(({ invoiceId }) => invoiceId), ...invoiceIds])],
+        removedIds: [],
+        amountTexts: Object.fromEntries(
+          items.map(({ invoiceId, amount }) => [invoiceId, amount && format.formatAmountInput(amount)]),
+        ),
+      };
+    },
+  });
+
+  const query = useSelectedInvoices(values.invoiceIds);
+  const invoices = values.invoiceIds
+    .filter((invoiceId) => !values.removedIds.includes(invoiceId))
+    .flatMap((invoiceId) => query.data?.find(({ id }) => id === invoiceId) ?? []);
+  const currency = invoices[0]?.outstanding.currency;
+  const fields = useOrderFields(values, updateValues, currency);
+  const supplierAccounts = useInvoiceOverview().data?.supplierAccounts;
+  const findSupplier = (accountCurrency: string | null | undefined) =>
+    supplierAccounts?.find((account) => account.currency === accountCurrency)?.destination;
+  const supplier = supplierAccounts && (findSupplier(currency) ?? findSupplier(null) ?? null);
+
+  const { lostDiscount, total, ...preview } = previewInvoicePayment({
+    ...values,
+    ...fields,
+    invoices,
+    supplier,
+    pricing,
+    today,
+    locale: format.locale,
+  });
+  const { quote } = preview;
+  const reference = quote?.payments[0]?.reference;
+  return {
+    ...fields,
+    ...preview,
+    query,
+    headline: total && supplier && { total, recipientName: supplier.name },
+    hasTypedInput: preview.lines.some(({ amountText }) => amountText),
+    notices: compactItems<NoticeContent>([
+      lostDiscount && describeLostDiscount(lostDiscount, presentation),
+      quote &&
+        isApprovalRequired(user, quote.total, pricing.rates) && {
+          tone: 'neutral',
+          title: t('payments.review.approvalTitle'),
+          message: t('payments.review.approvalByAnyone'),
+        },
+    ]),
+    termItems: compactItems<DetailItem>([
+      supplier && describeDestination(supplier, presentation),
+      reference !== undefined && { label: t('payments.fields.reference'), value: reference },
+    ]),
+    chargeItems: quote ? describeQuote(quote, presentation) : [],
+    /** Null pays the invoice in full. */
+    setAmountText: (invoiceId: string, amountText: string | null) =>
+      updateValues({ amountTexts: { ...values.amountTexts, [invoiceId]: amountText } }),
+    removeInvoice: (invoiceId: string) => updateValues({ removedIds: [...values.removedIds, invoiceId] }),
+  };
+}

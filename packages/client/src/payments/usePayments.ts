@@ -1,0 +1,46 @@
+import type { PaymentFilter } from '@bank/contract';
+import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useApi } from '../api';
+import { useResultToasts } from '../forms';
+import { useTranslation } from '../i18n';
+import { cursorOptions, selectPageItems } from '../pagination';
+import { useWriteBlock } from '../session';
+
+/** `data` is the list of all loaded payments. */
+export function usePaymentList(filter: PaymentFilter) {
+  return useInfiniteQuery(
+    useApi().payments.listPayments.infiniteOptions({
+      input: (cursor: string | undefined) => ({ filter, cursor }),
+      ...cursorOptions,
+      select: selectPageItems,
+    }),
+  );
+}
+
+export function usePayment(paymentId: string | undefined) {
+  return useQuery(useApi().payments.getPayment.queryOptions({ input: paymentId ? { paymentId } : skipToken }));
+}
+
+export function useOrderPayments(orderId: string) {
+  return useQuery(useApi().payments.listOrderPayments.queryOptions({ input: { orderId } }));
+}
+
+/** Returns the reason why this user cannot create a payment here and now, or null. */
+export function usePaymentBlock(): string | null {
+  return useWriteBlock({ role: 'payer', blocksRootedDevice: true });
+}
+
+export function useCancelPayment() {
+  const { t } = useTranslation();
+  return useMutation(useApi().payments.cancelPayment.mutationOptions(useResultToasts(t('payments.cancel.done'))));
+}
+
+export function useSaveDraft() {
+  const { t } = useTranslation();
+  return useMutation(useApi().payments.saveDraft.mutationOptions(useResultToasts(t('payments.drafts.saved'))));
+}
+
+export function useDiscardDraft() {
+  const { t } = useTranslation();
+  return useMutation(useApi().payments.discardDraft.mutationOptions(useResultToasts(t('payments.drafts.discarded'))));
+}

@@ -1,0 +1,2 @@
+export { listCurrencyOptions } from './listCurrencyOptions';
+export { usePricing, type Pricing } from './usePricing';
