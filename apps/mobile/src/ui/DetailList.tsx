@@ -5,8 +5,8 @@ import { Panel } from './Panel';
 export function DetailList({ items }: { items: readonly DetailItem[] }) {
   return (
     <Panel>
-      {items.map(({ caption, ...item }, index) => (
-        <DetailRow key={index} {...item} note={caption} />
+      {items.map((item, index) => (
+        <DetailRow key={index} {...item} />
       ))}
     </Panel>
   );

@@ -1,8 +1,8 @@
 import { radii, sizes } from '@bank/client/design';
 import type { LucideIcon } from 'lucide-react-native';
-import { Pressable } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon } from './Icon';
-import { createStylesHook } from './theme';
+import { createStylesHook, useTheme } from './theme';
 
 interface IconButtonProps {
   icon: LucideIcon;
@@ -10,15 +10,25 @@ interface IconButtonProps {
   onPress: () => void;
   isDisabled?: boolean;
   isFilled?: boolean;
+  isLoading?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, isDisabled = false, isFilled = false }: IconButtonProps) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  isDisabled = false,
+  isFilled = false,
+  isLoading = false,
+}: IconButtonProps) {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
     <Pressable
       role="button"
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.button,
@@ -27,7 +37,7 @@ export function IconButton({ icon, label, onPress, isDisabled = false, isFilled 
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon icon={icon} size={sizes.largeIcon} />
+      {isLoading ? <ActivityIndicator aria-hidden color={colors.text} /> : <Icon icon={icon} size={sizes.largeIcon} />}
     </Pressable>
   );
 }

@@ -63,10 +63,14 @@ export function Screen({ isTab = false, hasBackButton = !isTab, isScrollable = t
         ) : (
           <View style={styles.fill}>{props.children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
       </KeyboardAvoidingView>
     </View>
   );
+}
+
+export function ScreenFooter({ children }: { children: ReactNode }) {
+  return <View style={useStyles().footer}>{children}</View>;
 }
 
 const useStyles = createStylesHook((colors) => ({

@@ -1,2 +1,3 @@
+export * from './chartAxis';
 export * from './describeDiscounts';
 export * from './useDiscounts';

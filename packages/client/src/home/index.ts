@@ -1,1 +1,2 @@
+export type { WidgetContent } from './describeWidgets';
 export * from './useHome';

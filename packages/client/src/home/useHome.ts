@@ -8,6 +8,12 @@ import { getPresetRange } from '../periods';
 import { usePresentation } from '../presentation';
 import { useProfile } from '../session';
 import { describeHeadline } from './describeHeadline';
+import {
+  describeApprovalsWidget,
+  describeBalancesWidget,
+  describeDiscountsWidget,
+  describeInvoicesWidget,
+} from './describeWidgets';
 
 /** Totals the Open, Overdue and Queried tabs per currency. */
 export function sumUnpaidInvoices({ open, overdue, queried }: InvoiceOverview) {
@@ -29,11 +35,18 @@ export function useHome() {
   };
   const queries = Object.values(widgetQueries);
   const updateTimes = queries.map(({ dataUpdatedAt }) => dataUpdatedAt).filter(Boolean);
-  const overview = widgetQueries.invoices.data;
+  const { balances, invoices, discounts, approvals } = widgetQueries;
+  const overview = invoices.data;
   const headline = overview ? describeHeadline(presentation, overview, defaultAccount) : null;
   return {
     headline: headline && { ...headline, actionLabel: isPayer ? headline.actionLabel : null },
     widgetQueries,
+    widgets: {
+      balances: balances.data && describeBalancesWidget(presentation, balances.data, defaultAccount),
+      invoices: overview && describeInvoicesWidget(presentation, overview),
+      discounts: discounts.data && describeDiscountsWidget(presentation, discounts.data),
+      approvals: approvals.data && describeApprovalsWidget(presentation, approvals.data),
+    },
     dataUpdatedAt: updateTimes.length > 0 ? Math.min(...updateTimes) : 0,
     refetchAll: () => Promise.all(queries.map(({ refetch }) => refetch())),
   };

@@ -42,13 +42,13 @@ function listGeneralItems({ t, format, today }: Presentation, invoice: InvoiceDe
     supplier && {
       label: t('invoices.detail.supplier'),
       value: supplier.name,
-      caption: supplier.iban ? formatIban(supplier.iban) : (supplier.accountNumber ?? undefined),
+      note: supplier.iban ? formatIban(supplier.iban) : (supplier.accountNumber ?? undefined),
     },
     { label: t('invoices.detail.issueDate'), value: format.formatLongDate(invoice.issueDate) },
     {
       label: t('invoices.detail.dueDate'),
       value: format.formatLongDate(dueDate),
-      caption: dueDateNotes.join(' · '),
+      note: dueDateNotes.join(' · '),
       tone: isLate ? 'danger' : 'neutral',
     },
   ]);
@@ -89,7 +89,7 @@ function listTierItems({ t, format, today }: Presentation, invoice: InvoiceDetai
     }),
     value: format.formatMoney(calculateTierDiscount(tier)),
     tone: tier === activeTier ? 'positive' : 'neutral',
-    caption: compactItems([
+    note: compactItems([
       tier.base.minorUnits !== invoice.payableAmount.minorUnits &&
         t('invoices.detail.tierBase', { amount: format.formatMoney(tier.base) }),
       isUnpaid(invoice) && tier.until < today && t('invoices.detail.tierLapsed'),

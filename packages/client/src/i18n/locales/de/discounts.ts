@@ -6,7 +6,7 @@ export const discounts: Translation<typeof english> = {
   missed: 'Verpasst',
   saved: 'In diesem Zeitraum gespart',
   savedInMonth: 'Im {{month}} gespart',
-  chart: 'Ersparnis nach Monat',
+  chart: 'Nachlässe nach Monat',
   earlyPayment: 'Skontonutzung',
   capturedPercent: '{{percent}} genutzt',
   records: 'Einzelposten',
@@ -17,7 +17,7 @@ export const discounts: Translation<typeof english> = {
     volume: 'Mengenrabatt',
   },
   empty: {
-    title: 'Keine Rabatte in diesem Zeitraum',
+    title: 'Keine Nachlässe in diesem Zeitraum',
     message: 'Zahlen Sie eine Rechnung innerhalb der Skontofrist oder wählen Sie einen anderen Zeitraum.',
   },
   deadline: {
@@ -26,4 +26,5 @@ export const discounts: Translation<typeof english> = {
     weekday: 'bis {{weekday}}',
     date: 'bis {{date}}',
   },
+  capturedShare: '{{percent}} des Skontos genutzt',
 };

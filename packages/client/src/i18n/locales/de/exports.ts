@@ -1,7 +1,7 @@
 import type { Translation } from '../../translation';
-import type { exports as english } from '../en/exports';
+import type { exportTexts as english } from '../en/exports';
 
-export const exports: Translation<typeof english> = {
+export const exportTexts: Translation<typeof english> = {
   content: 'Inhalt',
   format: 'Format',
   export: '{{fileType}} exportieren',
@@ -10,7 +10,7 @@ export const exports: Translation<typeof english> = {
     statement: 'Kontoauszug',
     invoices: 'Rechnungen',
     payments: 'Zahlungen',
-    discounts: 'Rabatte und Skonto',
+    discounts: 'Nachlässe',
   },
   formats: {
     pdf: {

@@ -20,7 +20,7 @@ export const home: Translation<typeof english> = {
   widgets: {
     balances: 'Kontostände',
     invoices: 'Offene Rechnungen',
-    discounts: 'Ersparnis in diesem Jahr',
+    discounts: 'Nachlässe in diesem Jahr',
     approvals: 'Ausstehende Freigaben',
   },
   moreAccounts_one: '{{count}} weiteres Konto',
@@ -35,4 +35,5 @@ export const home: Translation<typeof english> = {
   pendingCount_one: '{{count}} Zahlung',
   pendingCount_other: '{{count}} Zahlungen',
   decidableCount: '{{paymentCount}} von Ihnen freizugeben',
+  saved: 'Gespart',
 };

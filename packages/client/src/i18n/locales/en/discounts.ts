@@ -23,4 +23,5 @@ export const discounts = {
     weekday: 'ends {{weekday}}',
     date: 'ends {{date}}',
   },
+  capturedShare: '{{percent}} of early-payment discounts captured',
 } as const;

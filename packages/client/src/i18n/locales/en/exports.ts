@@ -1,4 +1,4 @@
-export const exports = {
+export const exportTexts = {
   content: 'What to export',
   format: 'Format',
   export: 'Export {{fileType}}',

@@ -32,4 +32,5 @@ export const home = {
   pendingCount_one: '{{count}} payment',
   pendingCount_other: '{{count}} payments',
   decidableCount: '{{paymentCount}} for you to approve',
+  saved: 'Saved',
 } as const;

@@ -26,4 +26,5 @@ export const discounts: Translation<typeof english> = {
     weekday: 'jusqu’à {{weekday}}',
     date: 'jusqu’au {{date}}',
   },
+  capturedShare: '{{percent}} des escomptes obtenus',
 };

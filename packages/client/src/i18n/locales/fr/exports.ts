@@ -1,7 +1,7 @@
 import type { Translation } from '../../translation';
-import type { exports as english } from '../en/exports';
+import type { exportTexts as english } from '../en/exports';
 
-export const exports: Translation<typeof english> = {
+export const exportTexts: Translation<typeof english> = {
   content: 'Contenu',
   format: 'Format',
   export: 'Exporter en {{fileType}}',

@@ -35,4 +35,5 @@ export const home: Translation<typeof english> = {
   pendingCount_one: '{{count}} paiement',
   pendingCount_other: '{{count}} paiements',
   decidableCount: '{{paymentCount}} à valider par vous',
+  saved: 'Économisé',
 };

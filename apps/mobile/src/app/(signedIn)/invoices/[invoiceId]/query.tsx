@@ -1,0 +1,1 @@
+export { QueryScreen as default } from '../../../../features/invoiceQueries/QueryScreen';
