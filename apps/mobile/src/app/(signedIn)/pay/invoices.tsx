@@ -1,0 +1,1 @@
+export { PayInvoicesScreen as default } from '../../../features/payments/PayInvoicesScreen';

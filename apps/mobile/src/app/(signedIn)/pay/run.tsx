@@ -1,0 +1,1 @@
+export { PaymentRunScreen as default } from '../../../features/paymentRuns/PaymentRunScreen';

@@ -1,0 +1,1 @@
+export { NewPayeeScreen as default } from '../../../features/payees/PayeeFormScreen';

@@ -1,0 +1,35 @@
+import { describeRunReason, type RunRow } from '@bank/client/paymentRuns';
+import { usePresentation } from '@bank/client/presentation';
+import { router } from 'expo-router';
+import { Checkbox, ListRow, Text } from '../../ui';
+
+interface RunInvoiceRowProps {
+  row: RunRow;
+  isSelected: boolean;
+  onChange: (isSelected: boolean) => void;
+}
+
+export function RunInvoiceRow({ row, isSelected, onChange }: RunInvoiceRowProps) {
+  const presentation = usePresentation();
+  const { id, number } = row.invoice;
+  const { label, tone } = describeRunReason(row, presentation);
+  return (
+    <ListRow
+      title={number}
+      amount={row.amountDue}
+      onPress={() => router.push(`/invoices/${id}`)}
+      leadingControl={
+        <Checkbox
+          label={presentation.t('runs.selectInvoice', { number })}
+          isChecked={isSelected}
+          isDisabled={!row.isSelectable}
+          onChange={onChange}
+        />
+      }
+    >
+      <Text variant="secondary" color={tone === 'neutral' ? 'textMuted' : tone}>
+        {label}
+      </Text>
+    </ListRow>
+  );
+}

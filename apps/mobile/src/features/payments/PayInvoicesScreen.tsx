@@ -1,0 +1,67 @@
+import { useTranslation } from '@bank/client/i18n';
+import { usePayInvoicesForm, type OrderTemplate } from '@bank/client/payments';
+import { useLocalSearchParams } from 'expo-router';
+import { View } from 'react-native';
+import { DetailList, DiscardGuard, Panel, QueryView, Screen } from '../../ui';
+import { InvoicePaymentRow } from './InvoicePaymentRow';
+import { NoticeList } from './NoticeList';
+import { OrderFieldset } from './OrderFieldset';
+import { OrderHeadline } from './OrderHeadline';
+import { PayButton } from './PayButton';
+import { SaveDraftButton } from './SaveDraftButton';
+import { TemplateLoader } from './TemplateLoader';
+import { useOpenReview } from './useOpenReview';
+
+export function PayInvoicesScreen() {
+  const { t } = useTranslation();
+  return (
+    <TemplateLoader title={t('payments.payInvoices.title')}>
+      {(template) => <PayInvoicesForm template={template} />}
+    </TemplateLoader>
+  );
+}
+
+/** The form shows everything that is signed, so Review opens only when the server disagrees with it. */
+function PayInvoicesForm({ template }: { template: OrderTemplate | null }) {
+  const { t } = useTranslation();
+  const { ids } = useLocalSearchParams<{ ids?: string }>();
+  const form = usePayInvoicesForm({ invoiceIds: ids?.split(','), template });
+  const openReview = useOpenReview();
+  const { order, quote, headline } = form;
+  const payButton = (
+    <PayButton
+      request={order && quote && { order, quote, isPreview: true }}
+      errorCode={form.query.data ? form.errorCode : null}
+      onReviewRequired={(request, haveTermsChanged) => openReview(request.order, haveTermsChanged)}
+    />
+  );
+  return (
+    <Screen title={t('payments.payInvoices.title')} footer={payButton}>
+      <DiscardGuard hasChanges={form.hasTypedInput} />
+      <QueryView query={form.query}>
+        {() => (
+          <>
+            {headline && <OrderHeadline {...headline} />}
+            <View>
+              <OrderFieldset fields={form} />
+            </View>
+            <NoticeList notices={form.notices} />
+            <Panel>
+              {form.lines.map((line) => (
+                <InvoicePaymentRow
+                  key={line.invoice.id}
+                  line={line}
+                  onChangeAmount={(amountText) => form.setAmountText(line.invoice.id, amountText)}
+                  onRemove={() => form.removeInvoice(line.invoice.id)}
+                />
+              ))}
+            </Panel>
+            <DetailList items={form.chargeItems} />
+            <DetailList items={form.termItems} />
+            {order && <SaveDraftButton order={order} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  describeChangedTerms,
+  describeReview,
+  findReviewBlock,
+  useOrderReview,
+  useOrderTemplate,
+  usePreparedOrder,
+  type Order,
+} from '@bank/client/payments';
+import { usePresentation } from '@bank/client/presentation';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Button, Notice, QueryView, Screen } from '../../ui';
+import { openOrderForm } from './navigation';
+import { OrderSummary } from './OrderSummary';
+import { PayButton } from './PayButton';
+import { SaveDraftButton } from './SaveDraftButton';
+
+export function ReviewScreen() {
+  const { draftId, orderId } = useLocalSearchParams<{ draftId?: string; orderId?: string }>();
+  return draftId ? (
+    <DraftReview key={draftId} draftId={draftId} />
+  ) : (
+    <PreparedOrderReview key={orderId} orderId={orderId} />
+  );
+}
+
+function PreparedOrderReview({ orderId }: { orderId: string | undefined }) {
+  const { findOrder } = usePreparedOrder();
+  const [order] = useState(() => findOrder(orderId));
+  return order ? <OrderReview order={order} isDraft={false} /> : <Redirect href="/payments" />;
+}
+
+function DraftReview({ draftId }: { draftId: string }) {
+  const { t } = usePresentation();
+  const { query, draft } = useOrderTemplate(draftId);
+  if (draft) return <OrderReview order={draft} isDraft />;
+  return (
+    <Screen title={t('payments.review.title')}>
+      <QueryView query={query}>{({ orderId }) => <Redirect href={`/orders/${orderId}`} />}</QueryView>
+    </Screen>
+  );
+}
+
+function OrderReview({ order, isDraft }: { order: Order; isDraft: boolean }) {
+  const presentation = usePresentation();
+  const { t } = presentation;
+  const { notice } = useLocalSearchParams<{ notice?: string }>();
+  const [haveTermsChanged, setHaveTermsChanged] = useState(notice === 'changed');
+  const query = useOrderReview(order);
+  // Figures that the server has refused are withdrawn until the current ones arrive.
+  const review = query.isFetching || query.isError ? undefined : query.data;
+  const blockCode = review ? findReviewBlock(review) : null;
+
+  function reloadReview() {
+    setHaveTermsChanged(true);
+    void query.refetch();
+  }
+
+  const footer =
+    blockCode === 'NO_APPROVER' ? (
+      <SaveDraftButton order={order} variant="primary" />
+    ) : (
+      <PayButton
+        request={review ? { order, quote: review.quote, isPreview: false } : null}
+        errorCode={blockCode}
+        onReviewRequired={reloadReview}
+      />
+    );
+  return (
+    <Screen title={t('payments.review.title')} footer={footer} onRefresh={query.refetch}>
+      {haveTermsChanged && <Notice {...describeChangedTerms(presentation)} />}
+      <QueryView query={{ data: review, error: query.error, refetch: query.refetch }}>
+        {(data) => <OrderSummary description={describeReview(data, presentation)} />}
+      </QueryView>
+      {isDraft && (
+        <Button
+          label={t('payments.actions.editDraft')}
+          variant="secondary"
+          onPress={() => openOrderForm(order.instruction.kind, order.orderId)}
+        />
+      )}
+      {!isDraft && review && blockCode !== 'NO_APPROVER' && <SaveDraftButton order={order} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+import { useSubmissionRecovery } from '@bank/client/payments';
+import { router, usePathname } from 'expo-router';
+import { openOrderResult } from './navigation';
+
+/** Opens the result of a payment whose response was lost, as soon as the server confirms it. */
+export function SubmissionRecovery() {
+  const isInPaymentFlow = usePathname().startsWith('/pay/');
+  useSubmissionRecovery((orderId) => (isInPaymentFlow ? openOrderResult(orderId) : router.push(`/orders/${orderId}`)));
+  return null;
+}

@@ -1,0 +1,15 @@
+import { usePreparedOrder, type Order } from '@bank/client/payments';
+import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
+
+export function useOpenReview() {
+  const { storeOrder } = usePreparedOrder();
+  return function openReview(order: Order, haveTermsChanged = false): void {
+    Keyboard.dismiss();
+    storeOrder(order);
+    router.navigate({
+      pathname: '/pay/review',
+      params: { orderId: order.orderId, ...(haveTermsChanged && { notice: 'changed' }) },
+    });
+  };
+}
