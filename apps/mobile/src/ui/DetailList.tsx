@@ -3,6 +3,7 @@ import { DetailRow } from './DetailRow';
 import { Panel } from './Panel';
 
 export function DetailList({ items }: { items: readonly DetailItem[] }) {
+  if (items.length === 0) return null;
   return (
     <Panel>
       {items.map((item, index) => (

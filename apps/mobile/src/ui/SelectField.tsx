@@ -1,4 +1,5 @@
 import { spacing } from '@bank/client/design';
+import { normalizeSearchText } from '@bank/client/payees';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,13 +15,6 @@ const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
 interface SelectFieldProps<Value> extends OptionControlProps<Value>, FieldProps {
   placeholder?: string;
-}
-
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s]/g, '')
-    .toLowerCase();
 }
 
 export function SelectField<Value>({ options, value, onChange, placeholder, ...field }: SelectFieldProps<Value>) {

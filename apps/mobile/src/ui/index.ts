@@ -36,3 +36,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { createStylesHook, ThemeProvider, useTheme } from './theme';
 export { showToast, ToastHost } from './ToastHost';
+export { useAnnouncement } from './useAnnouncement';

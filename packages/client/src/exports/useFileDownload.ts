@@ -12,7 +12,7 @@ export function useFileDownload() {
       .catch(showError)
       .finally(() => setIsDownloading(false));
   };
-  return { startDownload, isDownloading, blockReason: useWriteBlock({}) };
+  return { startDownload, isDownloading, blockReason: useWriteBlock() };
 }
 
 export function useInvoicePdf(invoiceId: string) {

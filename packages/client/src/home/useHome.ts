@@ -1,5 +1,3 @@
-import type { InvoiceOverview } from '@bank/contract';
-import { sumByCurrency } from '@bank/domain';
 import { useAccounts, useDefaultAccount } from '../accounts';
 import { useApprovalCounts } from '../approvals';
 import { useDiscountReports } from '../discounts';
@@ -14,14 +12,6 @@ import {
   describeDiscountsWidget,
   describeInvoicesWidget,
 } from './describeWidgets';
-
-/** Totals the Open, Overdue and Queried tabs per currency. */
-export function sumUnpaidInvoices({ open, overdue, queried }: InvoiceOverview) {
-  return {
-    invoiceCount: open.invoiceCount + overdue.invoiceCount + queried.invoiceCount,
-    totals: sumByCurrency([...open.outstanding, ...overdue.outstanding, ...queried.outstanding]),
-  };
-}
 
 export function useHome() {
   const presentation = usePresentation();

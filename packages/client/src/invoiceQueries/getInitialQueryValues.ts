@@ -1,13 +1,15 @@
 import type { InvoiceDetail } from '@bank/contract';
-import type { QueryReason } from '@bank/domain';
+import { QUERY_REASONS } from '@bank/domain';
+import * as v from 'valibot';
 import type { Presentation } from '../presentation';
 
-export interface QueryValues {
-  reason: QueryReason | null;
+export const queryValuesSchema = v.object({
+  reason: v.nullable(v.picklist(QUERY_REASONS)),
   /** Null queries the whole invoice. */
-  lineIndex: number | null;
-  message: string;
-}
+  lineIndex: v.nullable(v.number()),
+  message: v.string(),
+});
+type QueryValues = v.InferOutput<typeof queryValuesSchema>;
 
 /** A line whose price rose starts as a complete price query. */
 export function getInitialQueryValues(

@@ -3,10 +3,11 @@ import { MIN_QUERY_MESSAGE_LENGTH, QUERY_REASONS } from '@bank/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { getErrorCode, useApi } from '../api';
+import { useRetainedValues } from '../forms';
 import { usePresentation } from '../presentation';
 import { useToast, useWriteBlock } from '../session';
 import { checkMessage } from './checkMessage';
-import { getInitialQueryValues, type QueryValues } from './getInitialQueryValues';
+import { getInitialQueryValues, queryValuesSchema } from './getInitialQueryValues';
 import { useIdempotencyKey } from './useIdempotencyKey';
 import { useReservationConflict } from './useReservationConflict';
 
@@ -22,7 +23,12 @@ export function useQueryForm({ invoice, initialLineIndex = null, onSent }: Query
   const { showSuccess, showError } = useToast();
   const { getKey } = useIdempotencyKey();
   const [initialValues] = useState(() => getInitialQueryValues(presentation, invoice, initialLineIndex));
-  const [values, setValues] = useState(initialValues);
+  const [values, updateValues] = useRetainedValues({
+    storageKey: 'queryForm',
+    formId: invoice.id,
+    schema: queryValuesSchema,
+    createValues: () => initialValues,
+  });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const messageCheck = checkMessage(t, values.message, MIN_QUERY_MESSAGE_LENGTH);
 
@@ -62,14 +68,14 @@ export function useQueryForm({ invoice, initialLineIndex = null, onSent }: Query
 
   return {
     values,
-    updateValues: (changes: Partial<QueryValues>) => setValues((current) => ({ ...current, ...changes })),
+    updateValues,
     reasonOptions: QUERY_REASONS.map((value) => ({ value, label: t(`queries.reasons.${value}`) })),
     lineOptions,
     counter: messageCheck.counter,
     reasonError: isSubmitted && values.reason === null ? t('queries.form.reasonRequired') : null,
     messageError: messageCheck.tooLongError ?? (isSubmitted ? messageCheck.tooShortError : null),
     hasChanges: values.message !== initialValues.message && !mutation.isPending && !mutation.isSuccess,
-    blockReason: useWriteBlock({}),
+    blockReason: useWriteBlock(),
     isSending: mutation.isPending,
     sendQuery,
     /** Set after the server refused the query because a payment reserves the invoice. */

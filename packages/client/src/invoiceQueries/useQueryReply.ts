@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useApi } from '../api';
+import { useResultToasts } from '../forms';
 import { useTranslation } from '../i18n';
 import { useToast, useWriteBlock } from '../session';
 import { checkMessage } from './checkMessage';
@@ -30,7 +31,7 @@ export function useQueryReply(queryId: string, onSent?: () => void) {
     textError: tooLongError,
     /** The failure of the last attempt; the text is kept. */
     sendError: mutation.error,
-    blockReason: useWriteBlock({}),
+    blockReason: useWriteBlock(),
     isSending: mutation.isPending,
     sendReply: () => mutation.mutate({ queryId, text, replyId: getKey(text) }),
   };
@@ -38,11 +39,5 @@ export function useQueryReply(queryId: string, onSent?: () => void) {
 
 export function useCloseQuery() {
   const { t } = useTranslation();
-  const { showSuccess, showError } = useToast();
-  return useMutation(
-    useApi().invoiceQueries.closeQuery.mutationOptions({
-      onSuccess: () => showSuccess(t('queries.thread.closed')),
-      onError: (error) => showError(error),
-    }),
-  );
+  return useMutation(useApi().invoiceQueries.closeQuery.mutationOptions(useResultToasts(t('queries.thread.closed'))));
 }

@@ -33,6 +33,21 @@ function mergeCachedInvoices(queryClient: QueryClient, api: Api): CachedInvoices
   return sources[0] ? { data: [...invoicesById.values()], dataUpdatedAt: sources[0].dataUpdatedAt } : null;
 }
 
+/** Returns a cached copy of each invoice, or undefined when one is missing. */
+export function findCachedInvoices(
+  queryClient: QueryClient,
+  api: Api,
+  invoiceIds: readonly string[],
+): InvoiceSummary[] | undefined {
+  const listedInvoices = mergeCachedInvoices(queryClient, api)?.data ?? [];
+  const invoices = invoiceIds.map(
+    (invoiceId) =>
+      listedInvoices.find(({ id }) => id === invoiceId) ??
+      queryClient.getQueryData(api.invoices.getInvoice.queryKey({ input: { invoiceId } })),
+  );
+  return invoices.every((invoice) => invoice !== undefined) ? invoices : undefined;
+}
+
 export function searchCachedInvoices(queryClient: QueryClient, api: Api, search: string): CachedInvoices | null {
   const cached = mergeCachedInvoices(queryClient, api);
   if (!cached) return null;

@@ -1,5 +1,12 @@
 import type { InvoiceSummary } from '@bank/contract';
-import { countDaysBetween, findDiscountDeadline, findInvoiceBlock, isOverdue, type InvoiceStatus } from '@bank/domain';
+import {
+  calculateAmountDue,
+  countDaysBetween,
+  findDiscountDeadline,
+  findInvoiceBlock,
+  isOverdue,
+  type InvoiceStatus,
+} from '@bank/domain';
 import type { Tone, TonedLabel } from '../design';
 import { describeDeadline, type Presentation } from '../presentation';
 
@@ -30,8 +37,11 @@ export function describeDiscountDeadline(presentation: Presentation, invoice: In
   const block = findInvoiceBlock(invoice);
   // A query does not extend the deadline, so a queried invoice still shows it.
   if (!deadline || (block !== null && block !== 'INVOICE_QUERIED')) return null;
+  const { discount } = calculateAmountDue(invoice, today);
+  const hasLowerTier = deadline.amount.minorUnits < discount.minorUnits;
   return {
-    label: t('invoices.discountDeadline', {
+    label: t(hasLowerTier ? 'invoices.tierDeadline' : 'invoices.discountDeadline', {
+      total: format.formatMoney(discount),
       amount: format.formatMoney(deadline.amount),
       deadline: describeDeadline(presentation, deadline.until),
     }),

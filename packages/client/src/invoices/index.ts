@@ -1,3 +1,4 @@
+export { findCachedInvoices } from './cachedInvoices';
 export * from './describeInvoice';
 export * from './describeInvoiceLine';
 export { describeInvoiceRow } from './describeInvoiceRow';

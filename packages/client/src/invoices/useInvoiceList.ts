@@ -1,6 +1,6 @@
 import type { InvoiceListInput } from '@bank/contract';
 import { INVOICE_TABS, type InvoiceTab } from '@bank/domain';
-import { keepPreviousData, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { partialMatchKey, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApi } from '../api';
 import { selectPageItems } from '../pagination';
@@ -31,10 +31,14 @@ export function useInvoiceList({ tab, searchText, sortBy, sortDirection }: Invoi
   const debouncedSearch = useDebouncedValue(typedSearch, SEARCH_DELAY_MS);
   const search = typedSearch === '' ? '' : debouncedSearch;
 
+  const filter = search ? { search } : { tab };
+  const filterQueryKey = api.invoices.listInvoices.key({ input: filter });
   const query = useInfiniteQuery({
-    ...getInvoiceListOptions(api, { ...(search ? { search } : { tab }), sortBy, sortDirection }),
+    ...getInvoiceListOptions(api, { ...filter, sortBy, sortDirection }),
     select: selectPageItems,
-    placeholderData: search && isOnline ? keepPreviousData : undefined,
+    // The rows stay while a search or another sort order loads, but never under another tab.
+    placeholderData: (previousData, previousQuery) =>
+      isOnline && (search || partialMatchKey(previousQuery?.queryKey ?? [], filterQueryKey)) ? previousData : undefined,
   });
   const cached = useMemo(() => {
     if (isOnline) return null;

@@ -130,4 +130,5 @@ export const invoices: Translation<typeof english> = {
     confirmation: '{{amount}} werden mit {{number}} verrechnet. Das lässt sich nicht rückgängig machen.',
     applied: '{{amount}} Guthaben verrechnet',
   },
+  tierDeadline: '{{amount}} von {{total}} Skonto {{deadline}}',
 };

@@ -127,4 +127,5 @@ export const invoices = {
     confirmation: "{{amount}} is taken off {{number}}. This can't be undone.",
     applied: '{{amount}} credit applied',
   },
+  tierDeadline: '{{amount}} of the {{total}} discount {{deadline}}',
 } as const;

@@ -130,4 +130,5 @@ export const invoices: Translation<typeof english> = {
     confirmation: '{{amount}} seront déduits de {{number}}. Cette opération est définitive.',
     applied: 'Avoir de {{amount}} imputé',
   },
+  tierDeadline: '{{amount}} sur {{total}} d’escompte {{deadline}}',
 };
