@@ -3,7 +3,7 @@ import { FormatError } from '../formatError';
 
 const MAX_DEPTH = 64;
 /** Elements plus attributes. It bounds the memory of the tree. */
-const MAX_NODE_COUNT = 750_000;
+const MAX_NODE_COUNT = 1_000_000;
 const MAX_MESSAGE_LENGTH = 200;
 
 export interface XmlElement {

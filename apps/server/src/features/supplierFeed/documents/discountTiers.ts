@@ -1,5 +1,5 @@
 import type { InvoiceRecordInput } from '@bank/contract';
-import { addDays, calculateTierDiscount, isCurrencyCode, parseDecimalAmount, toDecimal } from '@bank/domain';
+import { addDays, calculateTierDiscount, parseDecimalAmount, toDecimal } from '@bank/domain';
 import Big from 'big.js';
 import type { InvoiceDocument } from './invoiceDocument';
 
@@ -7,7 +7,7 @@ const MAX_PERCENT_DECIMALS = 15;
 
 /** Returns the shortest percentage of `baseAmount` that gives exactly `discountAmount`. */
 function derivePercent(discountAmount: string | null, baseAmount: string, currency: string): string | null {
-  if (discountAmount === null || !isCurrencyCode(currency)) return null;
+  if (discountAmount === null) return null;
   const base = parseDecimalAmount(baseAmount, currency);
   const exactPercent = new Big(discountAmount).times(100).div(baseAmount);
   if (!base.ok || exactPercent.abs().gt(100)) return null;

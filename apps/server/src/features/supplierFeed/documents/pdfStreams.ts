@@ -32,9 +32,11 @@ function inflateBytes(bytes: Uint8Array, maxByteCount: number): Uint8Array {
     // Z_SYNC_FLUSH accepts the streams without a checksum that some PDF writers produce.
     return inflateSync(bytes, { maxOutputLength: Math.max(maxByteCount, 1), finishFlush: constants.Z_SYNC_FLUSH });
   } catch (error) {
-    if (error instanceof RangeError)
-      throw new FormatError(`PDF content inflates to more than ${MAX_DOCUMENT_BYTES} bytes`);
-    throw error;
+    throw new FormatError(
+      error instanceof RangeError
+        ? `PDF content inflates to more than ${MAX_DOCUMENT_BYTES} bytes`
+        : 'PDF is damaged or encrypted: a stream cannot be decompressed',
+    );
   }
 }
 
@@ -52,12 +54,12 @@ export class BoundedPdfParser extends PDFParser {
     if (!(object instanceof PDFRawStream)) return object;
     const type = object.dict.lookup(PDFName.of('Type'));
     if (type !== PDFName.of('ObjStm') && type !== PDFName.of('XRef')) return object;
+    // PDFParser skips an object that throws, so the first error is kept and later streams fail at once.
+    if (this.formatError) throw this.formatError;
     try {
       this.remainingByteCount -= decodeStream(object, this.remainingByteCount).length;
     } catch (error) {
-      // PDFParser skips an object that throws, so the error is kept and later streams fail at once.
-      if (error instanceof FormatError && this.remainingByteCount > 0) this.formatError = error;
-      this.remainingByteCount = 0;
+      if (error instanceof FormatError) this.formatError = error;
       throw error;
     }
     return object;

@@ -1,5 +1,5 @@
 import { MAX_INVOICE_LINES, type InvoiceRecordInput } from '@bank/contract';
-import type { CollectionMethod } from '@bank/domain';
+import { isCurrencyCode, type CollectionMethod } from '@bank/domain';
 import Big from 'big.js';
 import { FormatError, quoteValue } from '../../../formatError';
 import { toDiscountTiers } from './discountTiers';
@@ -16,8 +16,8 @@ const CARD_CODES = ['48', '54', '55'];
 const MAX_RECORD_DECIMALS = 15;
 
 /** xs:decimal also allows ".5", "5." and any number of decimals. */
-function normalizeDecimal(text: string): string {
-  return new Big(text).round(MAX_RECORD_DECIMALS).toFixed();
+function normalizeDecimal(value: string | Big): string {
+  return new Big(value).round(MAX_RECORD_DECIMALS).toFixed();
 }
 
 /** Joins texts as lines, without the indentation of the XML source. */
@@ -66,7 +66,7 @@ function toLineRecord(line: DocumentLine) {
     unitPrice: line.unitPrice && normalizeDecimal(line.unitPrice),
     // Some billing systems write 0 for a base quantity that is not set.
     baseQuantity: baseQuantity === '0' ? '1' : baseQuantity,
-    lineDiscount: line.allowances.reduce((sum, amount) => sum.plus(amount), new Big(0)).toFixed(),
+    lineDiscount: normalizeDecimal(line.allowances.reduce((sum, amount) => sum.plus(amount), new Big(0))),
     // A line without a total, such as a heading in the EXTENDED profile, charges nothing.
     total: normalizeDecimal(line.total ?? '0'),
   };
@@ -74,7 +74,10 @@ function toLineRecord(line: DocumentLine) {
 
 /** Maps stated values to a record of the JSON feed, which validates it and applies the business rules. */
 export function toInvoiceRecord(document: InvoiceDocument): InvoiceRecordInput {
-  const { net, gross, lines } = document;
+  const { currency, net, gross, lines } = document;
+  if (!isCurrencyCode(currency)) {
+    throw new FormatError(`currency (BT-5): expected an ISO 4217 code but received ${quoteValue(currency)}`);
+  }
   if (lines.length > MAX_INVOICE_LINES) {
     throw new FormatError(`document has ${lines.length} lines; the limit is ${MAX_INVOICE_LINES}`);
   }
@@ -84,9 +87,9 @@ export function toInvoiceRecord(document: InvoiceDocument): InvoiceRecordInput {
     referencedNumber: getReferencedNumber(document),
     issueDate: document.issueDate,
     dueDate: document.dueDate,
-    currency: document.currency,
+    currency,
     net: normalizeDecimal(net),
-    vat: normalizeDecimal(document.vat ?? new Big(gross).minus(net).toFixed()),
+    vat: normalizeDecimal(document.vat ?? new Big(gross).minus(net)),
     gross: normalizeDecimal(gross),
     prepaid: normalizeDecimal(document.prepaid ?? '0'),
     rounding: normalizeDecimal(document.rounding ?? '0'),

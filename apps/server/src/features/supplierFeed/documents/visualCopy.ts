@@ -9,9 +9,14 @@ const FILLER_WORDS = 'commercial|original|[ck]opie|copy|version|do[ck]ument|pdf|
 const COPY_LABEL_PATTERN = new RegExp(`^(?:${FILLER_WORDS})*(?:(?:${COPY_WORDS})(?:${FILLER_WORDS})*)+$`);
 const MAX_LABEL_LENGTH = 255;
 
+/** File names replace the separators of an invoice number, as in INV_2027_1.pdf for INV/2027/1. */
+function removeSeparators(text: string): string {
+  return text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+}
+
 function isCopyLabel(label: string | null, invoiceNumber: string): boolean {
   if (label === null || label.length > MAX_LABEL_LENGTH) return false;
-  const letters = label.replaceAll(invoiceNumber, 'invoice').toLowerCase().replace(/\P{L}/gu, '');
+  const letters = removeSeparators(label).replace(removeSeparators(invoiceNumber), 'invoice').replace(/\P{L}/gu, '');
   return COPY_LABEL_PATTERN.test(letters);
 }
 
