@@ -1,4 +1,4 @@
-import { authContract, type AccessPolicy } from '@bank/contract';
+import type { AccessPolicy } from '@bank/contract';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
@@ -7,7 +7,8 @@ import type { Dependencies } from '../../dependencies';
 import type { Principal } from '../../http/api';
 import { createScope, type Session } from '../../scope';
 import { findActiveApiKey } from './apiKeys';
-import { assertCsrfProtection, sessionCookie } from './cookies';
+import { assertCsrfProtection, getSessionCookieName } from './cookies';
+import { assertPolicy } from './permissions';
 import { hashSecret } from './secrets';
 import { recordActivity } from './sessions';
 import { ACCESS_TOKEN_LIFETIME_SECONDS, findSessionError, selectSessionStates } from './sessionState';
@@ -15,8 +16,6 @@ import { hasElapsed } from './time';
 import { toApprovalLimit } from './userRecords';
 
 const ACTIVITY_WRITE_INTERVAL_SECONDS = 5;
-// That request states the time of the activity itself.
-const RECORD_ACTIVITY_PATH = authContract.recordActivity['~orpc'].route.path;
 
 const selectSession = definePreparedQuery((database, bindParameter: BindParameter<{ tokenHash: Buffer }>) =>
   selectSessionStates(database)
@@ -42,13 +41,6 @@ async function loadActiveSession(database: Database, token: string | undefined, 
   return row;
 }
 
-function assertPolicy({ user, device }: Session, { access, role, blocksRootedDevice }: AccessPolicy): void {
-  if (access === 'phone' && !device) throw new ApiError('PHONE_REQUIRED', 'procedure requires a phone session');
-  if (role && !user.roles.includes(role)) throw new ApiError('ROLE_REQUIRED', `procedure requires role ${role}`);
-  if (blocksRootedDevice && device?.isRooted)
-    throw new ApiError('DEVICE_ROOTED', 'procedure is blocked on a rooted or jailbroken device');
-}
-
 async function authorizeSession(
   { database, clock, config }: Dependencies,
   request: FastifyRequest,
@@ -58,7 +50,8 @@ async function authorizeSession(
   const bearerToken = readBearerToken(request);
   const isPhone = bearerToken !== undefined;
   const isRead = request.method === 'GET' || request.method === 'HEAD';
-  const row = await loadActiveSession(database, bearerToken ?? sessionCookie.readValue(config, request), isPhone, now);
+  const token = bearerToken ?? request.cookies[getSessionCookieName(config)];
+  const row = await loadActiveSession(database, token, isPhone, now);
   if (!isPhone && !isRead) assertCsrfProtection(config, request);
 
   const { userId, displayName, roles, deviceId, publicKey, isRooted } = row;
@@ -70,8 +63,9 @@ async function authorizeSession(
   };
   assertPolicy(session, policy);
 
-  const isActivityDue = !isRead && hasElapsed(ACTIVITY_WRITE_INTERVAL_SECONDS, row.lastActiveAt, now);
-  if (isActivityDue && request.routeOptions.url !== RECORD_ACTIVITY_PATH) await recordActivity(database, session, now);
+  // Clients repeat reads unprompted, also those sent as POST, so only a request that changes data is activity.
+  if (policy.publishesChange && hasElapsed(ACTIVITY_WRITE_INTERVAL_SECONDS, row.lastActiveAt, now))
+    await recordActivity(database, session, now);
   return session;
 }
 

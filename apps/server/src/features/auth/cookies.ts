@@ -1,6 +1,6 @@
 import { CSRF_HEADER } from '@bank/contract';
 import type { CookieSerializeOptions } from '@fastify/cookie';
-import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../apiError';
 import type { ServerConfig } from '../../config';
 
@@ -9,28 +9,13 @@ function isHttps({ publicUrl }: ServerConfig): boolean {
 }
 
 /** The __Host- prefix stops a sibling subdomain from setting the cookie. Browsers accept it over HTTPS only. */
-function getCookieName(config: ServerConfig, baseName: string): string {
-  return isHttps(config) ? `__Host-${baseName}` : baseName;
+export function getSessionCookieName(config: ServerConfig): string {
+  return isHttps(config) ? '__Host-bank_session' : 'bank_session';
 }
 
-function getCookieOptions(config: ServerConfig): CookieSerializeOptions {
+export function getCookieOptions(config: ServerConfig): CookieSerializeOptions {
   return { httpOnly: true, sameSite: 'strict', secure: isHttps(config), path: '/' };
 }
-
-/** Without `maxAgeSeconds`, the cookie ends when the browser closes. */
-export function defineCookie(baseName: string, maxAgeSeconds?: number) {
-  return {
-    readValue: (config: ServerConfig, request: FastifyRequest) => request.cookies[getCookieName(config, baseName)],
-    setValue(config: ServerConfig, reply: FastifyReply, value: string): void {
-      reply.setCookie(getCookieName(config, baseName), value, { ...getCookieOptions(config), maxAge: maxAgeSeconds });
-    },
-    clearValue(config: ServerConfig, reply: FastifyReply): void {
-      reply.clearCookie(getCookieName(config, baseName), getCookieOptions(config));
-    },
-  };
-}
-
-export const sessionCookie = defineCookie('bank_session');
 
 function isSameOrigin(config: ServerConfig, { headers, protocol, host }: FastifyRequest): boolean {
   const { origin, 'sec-fetch-site': fetchSite } = headers;

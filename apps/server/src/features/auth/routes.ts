@@ -1,6 +1,6 @@
 import { baseApi, sessionApi } from '../../http/api';
 import { changePassword } from './changePassword';
-import { sessionCookie } from './cookies';
+import { getCookieOptions, getSessionCookieName } from './cookies';
 import { revokeDevice } from './devices';
 import { linkDevice } from './linkDevice';
 import { completePasswordSetup, startPasswordSetup } from './passwordSetup';
@@ -51,7 +51,7 @@ export const authRoutes = {
   signOut: sessionApi.auth.signOut.handler(async ({ context: { dependencies, session, reply } }) => {
     const { sessionId, user, device } = session;
     await revokeSession(dependencies.database, session, { userId: user.id, sessionId }, 'sign_out');
-    if (!device) sessionCookie.clearValue(dependencies.config, reply);
+    if (!device) reply.clearCookie(getSessionCookieName(dependencies.config), getCookieOptions(dependencies.config));
     return {};
   }),
   changePassword: sessionApi.auth.changePassword.handler(
