@@ -4,7 +4,7 @@ import { batchResultSchema, createBatchSchema, currencyTextSchema, decimalSchema
 import { defineProcedure } from './procedure';
 
 /** The payment UUID, with or without hyphens. */
-const paymentIdSchema = v.pipe(
+export const paymentIdSchema = v.pipe(
   v.string(),
   v.trim(),
   v.toLowerCase(),

@@ -38,11 +38,17 @@ export const moneyInputSchema = v.object({
 
 /** Base64 DER ECDSA P-256 signature over the SHA-256 of a UTF-8 payload. */
 export const signatureSchema = v.pipe(v.string(), v.maxLength(128), v.base64());
-export const cursorSchema = v.optional(createStringSchema(512));
+export const cursorSchema = v.optional(createStringSchema(4096));
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  from: string;
+  to: string;
+}
 
 export const dateRangeEntries = { from: dateSchema, to: dateSchema };
 
-export function checkDateRange<Input extends { from: string; to: string }>() {
+export function checkDateRange<Input extends DateRange>() {
   return v.check<Input, (issue: v.CheckIssue<Input>) => string>(
     ({ from, to }) => from <= to,
     ({ input }) => `Invalid date range: from ${input.from} is after to ${input.to}`,

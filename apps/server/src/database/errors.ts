@@ -7,3 +7,7 @@ export function isUniqueViolation(error: unknown, constraintName?: string): bool
     (!constraintName || error.constraint === constraintName)
   );
 }
+
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '40P01';
+}

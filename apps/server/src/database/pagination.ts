@@ -5,6 +5,8 @@ import { ApiError } from '../apiError';
 /** A keyset query reads one row more than a page, to learn whether another page follows. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
+export const STREAM_CHUNK_SIZE = 1000;
+
 export const sequenceSchema = v.pipe(v.number(), v.safeInteger());
 
 /** Builds a page from up to PAGE_QUERY_LIMIT rows. `getSortKey` returns what `decodeCursor` reads back. */

@@ -68,13 +68,14 @@ create table payments (
   approved_by uuid,
   is_scheduled boolean not null default false,
   dispatched_at timestamptz,
-  next_status_check_at timestamptz,
+  next_attempt_at timestamptz,
   processor_ref text,
   failure_code text,
   failure_detail text,
   is_returned boolean not null default false,
   check (status in ('draft', 'cancelled') or (amount > 0 and debit is not null and content_hash is not null)),
   check (dispatched_at is null or status in ('submitted', 'executed', 'failed')),
+  check ((next_attempt_at is not null) = (status = 'submitted')),
   check (approved_by <> created_by),
   unique (id, business_id),
   foreign key (business_id, created_by) references users (business_id, id),
@@ -85,8 +86,7 @@ create table payments (
 create index payments_by_status on payments (business_id, status, sequence);
 create index payments_by_order on payments (order_id) where order_id <> id;
 create index payments_by_destination on payments (business_id, destination_key) where status = 'executed';
-create index payments_scheduled on payments (execution_date) where is_scheduled;
-create index payments_awaiting_status on payments (next_status_check_at) where next_status_check_at is not null;
+create index payments_by_next_attempt on payments (next_attempt_at) where next_attempt_at is not null;
 
 alter table holds add foreign key (payment_id, business_id) references payments (id, business_id);
 alter table ledger_postings add foreign key (payment_id, business_id) references payments (id, business_id);

@@ -36,7 +36,8 @@ create table invoices (
   discount_date date,
   missed_discount bigint not null default 0,
   missed_on date,
-  is_settled boolean not null,
+  outstanding bigint not null check (outstanding >= 0),
+  last_discount_date date,
   is_voided boolean not null default false,
   has_open_query boolean not null default false,
   superseded_number text collate "C",
@@ -45,7 +46,7 @@ create table invoices (
   unique (business_id, number),
   foreign key (business_id, superseded_by) references invoices (business_id, id)
 );
-create index invoices_unpaid on invoices (business_id, due_date, number) where not is_settled;
+create index invoices_unpaid on invoices (business_id, due_date, number) where outstanding > 0;
 create index invoices_queried on invoices (business_id, due_date, number) where has_open_query;
 create index invoices_by_issue_date on invoices (business_id, issue_date, number);
 create index invoices_with_excess on invoices (business_id) where excess > 0;
@@ -175,6 +176,12 @@ create table discounts (
 );
 create trigger discounts_append_only before update or delete or truncate on discounts
   for each statement execute function reject_modification();
+
+create table discount_reminders (
+  business_id uuid not null references businesses,
+  date date not null,
+  primary key (business_id, date)
+);
 
 -- Makes the cost of a report depend on its period, not on the number of invoices.
 create table discount_daily_totals (

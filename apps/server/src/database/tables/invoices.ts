@@ -22,7 +22,7 @@ export interface StoredInvoiceLine {
 
 export type AllocationStatus = 'reserved' | 'dispatched' | 'settled' | 'released' | 'reversed';
 
-// Amount columns hold minor units. `InvoiceAccount` in the domain describes the balance columns.
+// Amount columns hold minor units. `InvoiceBalance` in the domain describes the balance columns.
 export interface InvoiceTables {
   supplierAccounts: {
     businessId: string;
@@ -45,7 +45,6 @@ export interface InvoiceTables {
     payableAmount: number;
     discountTiers: JSONColumnType<StatedDiscountTier[]>;
     collectionMethod: CollectionMethod | null;
-    /** The total that is recorded as `line` discounts. */
     lineDiscount: number;
     contentHash: string;
     paidCash: Generated<number>;
@@ -54,10 +53,13 @@ export interface InvoiceTables {
     creditNoteTotal: Generated<number>;
     appliedCredit: Generated<number>;
     excess: Generated<number>;
+    /** The date on which `paidDiscount` was earned. */
     discountDate: string | null;
     missedDiscount: Generated<number>;
     missedOn: string | null;
-    isSettled: boolean;
+    outstanding: number;
+    /** The last day of the longest discount tier. */
+    lastDiscountDate: string | null;
     isVoided: Generated<boolean>;
     hasOpenQuery: Generated<boolean>;
     /** For a correction: the number of the invoice that it replaces. */
@@ -125,6 +127,7 @@ export interface InvoiceTables {
     currency: string;
     appliedAt: Date;
   };
+  discountReminders: { businessId: string; date: string };
   feedEvents: { businessId: string; eventId: string; contentHash: string };
   invoiceQueries: {
     id: string;

@@ -59,7 +59,8 @@ export interface PaymentTables {
     isScheduled: Generated<boolean>;
     /** Committed before the first call to the processor; from then on the payment cannot be cancelled. */
     dispatchedAt: Date | null;
-    nextStatusCheckAt: Date | null;
+    /** When the sweep next enqueues a dispatch or a status poll. Set while the payment is submitted. */
+    nextAttemptAt: Date | null;
     processorRef: string | null;
     failureCode: PaymentFailureCode | null;
     failureDetail: string | null;
