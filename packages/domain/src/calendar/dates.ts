@@ -52,3 +52,8 @@ export function compareDates(left: string, right: string): number {
 export function getLaterDate(left: string, right: string): string {
   return left > right ? left : right;
 }
+
+/** Returns the instant at which the clock in `timeZone` shows `hour` on `date`. */
+export function toInstant(date: string, timeZone: string, hour = 0): Date {
+  return DateTime.fromISO(date, { zone: timeZone }).set({ hour }).toJSDate();
+}

@@ -76,3 +76,9 @@ export function findConversion(
       : new Big(paymentRate).div(sourceRate).prec(CROSS_RATE_SIGNIFICANT_DIGITS).toFixed();
   return { rate, rateDate, isStale: isRateStale(rateDate, today) };
 }
+
+/** Returns the rate at which `convertedAmount` bought `amount`, or null when there was no conversion. */
+export function calculateEffectiveRate(amount: Money, convertedAmount: Money): string | null {
+  if (amount.currency === convertedAmount.currency) return null;
+  return toDecimal(amount).div(toDecimal(convertedAmount)).prec(CROSS_RATE_SIGNIFICANT_DIGITS).toFixed();
+}

@@ -80,3 +80,8 @@ export function parseDecimalAmount(text: string, currency: string): ParseResult<
 export function compareDecimals(left: string, right: string): number {
   return new Big(left).cmp(right);
 }
+
+/** Rounds the exact decimal `text` half up to the digits of `currency`. */
+export function roundDecimal(text: string, currency: string): string {
+  return new Big(text).toFixed(getCurrencyDigits(currency), Big.roundHalfUp);
+}

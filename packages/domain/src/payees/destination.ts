@@ -54,3 +54,13 @@ export function toDestination({
 export function getAccountKey({ iban, bic, clearingCode, accountNumber }: Destination): string {
   return iban ?? [bic, clearingCode, accountNumber].join('/');
 }
+
+/** Returns the supplier account for `currency`, or else the one whose currency is null. */
+export function findSupplierAccount<Account extends { currency: string | null }>(
+  accounts: readonly Account[],
+  currency: string,
+): Account | undefined {
+  return (
+    accounts.find((account) => account.currency === currency) ?? accounts.find((account) => account.currency === null)
+  );
+}

@@ -92,3 +92,6 @@ export interface PaymentQuote {
   totalDebit: Money;
   conversion: Conversion | null;
 }
+
+/** Statuses in which a payment reserves its invoices and blocks the deletion of its payee. */
+export const ACTIVE_PAYMENT_STATUSES: readonly PaymentStatus[] = ['pending_approval', 'submitted'];
