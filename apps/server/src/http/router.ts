@@ -11,7 +11,7 @@ import { invoiceQueryRoutes } from '../features/invoiceQueries/routes';
 import { invoiceRoutes } from '../features/invoices/routes';
 import { accountRoutes } from '../features/ledger/routes';
 import { payeeRoutes } from '../features/payees/routes';
-import { paymentRoutes } from '../features/payments/routes';
+import { deletePayeeRoute, paymentRoutes } from '../features/payments/routes';
 import { preferenceRoutes } from '../features/preferences/routes';
 import { qrCodeRoutes } from '../features/qrCodes/routes';
 import { supplierRoutes } from '../features/supplierFeed/routes';
@@ -27,7 +27,7 @@ export const router = {
   exports: exportRoutes,
   invoiceQueries: invoiceQueryRoutes,
   invoices: invoiceRoutes,
-  payees: payeeRoutes,
+  payees: { ...payeeRoutes, deletePayee: deletePayeeRoute },
   payments: paymentRoutes,
   preferences: preferenceRoutes,
   pricing: pricingRoutes,
