@@ -1,0 +1,29 @@
+import { useLanguage } from '@bank/client/i18n';
+import { usePreferences } from '@bank/client/preferences';
+import { useSession } from '@bank/client/session';
+import { Suspense, useLayoutEffect } from 'react';
+import { SignInPage } from '../features/signIn/SignInPage';
+import { ToastHost } from '../ui/ToastHost';
+import { createLazyComponent } from './createLazyComponent';
+import { ErrorBoundary } from './ErrorBoundary';
+
+const SignedInLayout = createLazyComponent(async () => (await import('./SignedInLayout')).SignedInLayout);
+
+export function App() {
+  const { status } = useSession();
+  const { theme } = usePreferences();
+  const language = useLanguage();
+
+  useLayoutEffect(() => {
+    document.documentElement.lang = language;
+    document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+  }, [language, theme]);
+
+  return (
+    <ErrorBoundary>
+      {status === 'signed_out' && <SignInPage onScanned={SignedInLayout.preloadComponent} />}
+      <Suspense>{status === 'signed_in' && <SignedInLayout />}</Suspense>
+      <ToastHost />
+    </ErrorBoundary>
+  );
+}

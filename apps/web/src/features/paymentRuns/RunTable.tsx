@@ -1,0 +1,58 @@
+import { describeRunReason, type PaymentRunForm, type RunRow } from '@bank/client/paymentRuns';
+import { usePresentation } from '@bank/client/presentation';
+import { AmountText } from '../../ui/AmountText';
+import type { Column } from '../../ui/table/columns';
+import { DataTable } from '../../ui/table/DataTable';
+import { Chip, Text } from '../../ui/Text';
+
+export function RunTable({ form }: { form: PaymentRunForm }) {
+  const presentation = usePresentation();
+  const { t, format } = presentation;
+  const columns: Column<RunRow>[] = [
+    {
+      header: t('invoices.invoice'),
+      width: 7.5,
+      renderCell: ({ invoice }) => <Text variant="strong">{invoice.number}</Text>,
+    },
+    {
+      header: t('desktop.columns.reason'),
+      width: 11.5,
+      renderCell: (row) => <Chip {...describeRunReason(row, presentation)} />,
+    },
+    {
+      header: t('invoices.detail.dueDate'),
+      width: 7.5,
+      hideOrder: 1,
+      renderCell: ({ invoice }) => format.formatDate(invoice.dueDate),
+    },
+    {
+      header: t('desktop.columns.discount'),
+      width: 6.5,
+      align: 'end',
+      hideOrder: 2,
+      renderCell: ({ discount, isSelectable }) =>
+        isSelectable && discount.minorUnits > 0 && <AmountText amount={discount} tone="positive" />,
+    },
+    {
+      header: t('payments.fields.amount'),
+      width: 7.5,
+      align: 'end',
+      renderCell: ({ amountDue }) => <AmountText amount={amountDue} variant="strong" />,
+    },
+  ];
+  return (
+    <DataTable
+      label={t('common.sections.invoices')}
+      height="content"
+      rows={form.rows}
+      columns={columns}
+      getRowId={({ invoice }) => invoice.id}
+      selection={{
+        isSelected: form.isSelected,
+        isSelectable: ({ isSelectable }) => isSelectable,
+        getLabel: ({ invoice }) => t('invoices.selection.select', { number: invoice.number }),
+        setSelected: form.setSelected,
+      }}
+    />
+  );
+}

@@ -1,0 +1,8 @@
+.amount {
+  display: grid;
+  min-width: 7.5rem;
+}
+
+.amountField {
+  max-width: 26rem;
+}

@@ -1,0 +1,67 @@
+import { describeOrderResult, describePaymentStatus, describePurpose } from '@bank/client/payments';
+import { usePresentation } from '@bank/client/presentation';
+import type { PaymentSummary } from '@bank/contract';
+import { Link } from 'wouter';
+import { AmountText } from '../../ui/AmountText';
+import { LinkButton } from '../../ui/Button';
+import { Notice } from '../../ui/Feedback';
+import { Inline, Section, SplitLayout, Stack } from '../../ui/Layout';
+import { ListCard, ListRow } from '../../ui/Rows';
+import { Chip } from '../../ui/Text';
+import { ApprovalCode } from '../qrCodes/ApprovalCode';
+import { OrderTotal } from './OrderDetails';
+import { OrderStatus } from './OrderStatus';
+
+export function OrderResult({ orderId, payments }: { orderId: string; payments: PaymentSummary[] }) {
+  const presentation = usePresentation();
+  const { t, format } = presentation;
+  const result = describeOrderResult(payments, presentation);
+  if (!result) return null;
+  const isPendingApproval = result.state === 'pending_approval';
+  const doneButton = (
+    <LinkButton href="/payments" variant="primary">
+      {t('common.done')}
+    </LinkButton>
+  );
+  const summary = isPendingApproval ? (
+    <ApprovalCode
+      orderId={orderId}
+      title={t('desktop.approvals.title')}
+      instruction={t('desktop.approvals.otherInstruction')}
+    />
+  ) : (
+    <OrderStatus result={result} action={doneButton} />
+  );
+
+  return (
+    <SplitLayout summary={summary}>
+      <Stack gap={24}>
+        <OrderTotal order={result}>{result.saving && <Chip {...result.saving} />}</OrderTotal>
+        {isPendingApproval && (
+          <div role="status">
+            <Notice tone={result.tone} title={result.title}>
+              {result.explanation.message}
+            </Notice>
+          </div>
+        )}
+        <Section title={t('payments.paymentCount', { count: payments.length })}>
+          <ListCard>
+            {payments.map((payment) => (
+              <ListRow
+                key={payment.id}
+                title={<Link href={`/payments/${payment.id}`}>{describePurpose(payment, presentation)}</Link>}
+                subtitle={format.formatDate(payment.executionDate)}
+              >
+                <Inline gap={16}>
+                  {payments.length > 1 && <Chip {...describePaymentStatus(payment, presentation)} />}
+                  <AmountText amount={payment.amount} variant="strong" />
+                </Inline>
+              </ListRow>
+            ))}
+          </ListCard>
+        </Section>
+        {isPendingApproval && <Inline>{doneButton}</Inline>}
+      </Stack>
+    </SplitLayout>
+  );
+}
