@@ -44,7 +44,7 @@ export function SelectField<Value>({ options, value, onChange, placeholder, ...f
   );
 }
 
-function OptionSheet<Value>({
+export function OptionSheet<Value>({
   label,
   options,
   value,

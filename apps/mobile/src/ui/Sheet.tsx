@@ -1,12 +1,13 @@
 import { spacing } from '@bank/client/design';
 import X from 'lucide-react-native/icons/x';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { createStylesHook } from './theme';
+import { useIsAppHidden } from './useIsAppHidden';
 
 interface SheetProps {
   isOpen: boolean;
@@ -19,15 +20,6 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-function subscribeToAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
-
-function isAppHidden() {
-  return AppState.currentState === 'background' || AppState.currentState === 'inactive';
-}
-
 export function Sheet(props: SheetProps) {
   return props.isOpen ? <OpenSheet {...props} /> : null;
 }
@@ -37,7 +29,7 @@ function OpenSheet({ title, onClose, isScrollable = true, isFullHeight = false, 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   // A modal is drawn above the cover that hides the app in the app switcher.
-  const isHidden = useSyncExternalStore(subscribeToAppState, isAppHidden);
+  const isHidden = useIsAppHidden();
   const insetStyle = { marginTop: insets.top + spacing.xl, paddingBottom: insets.bottom + spacing.md };
   return (
     <Modal
