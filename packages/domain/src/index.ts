@@ -8,6 +8,7 @@ export * from './invoices/lines';
 export * from './invoices/queries';
 export * from './invoices/selection';
 export * from './invoices/status';
+export * from './invoices/units';
 export * from './money/currencies';
 export * from './money/formatMoney';
 export * from './money/money';
