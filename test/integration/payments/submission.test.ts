@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { acceptSubmissions } from '@bank/server/features/payments/acceptSubmissions';
 import { afterAll, describe, expect, test } from 'vitest';
 import { createEuros, createSignedInFirm } from '../../factories/firm';
 import { buildDiscountTerms, issueInvoice } from '../../factories/invoices';
@@ -61,6 +62,15 @@ describe('concurrency', () => {
 });
 
 describe('idempotency', () => {
+  test('a duplicate in the same batch returns the first result, although that used up the funds', async () => {
+    const { firm, submission: input } = await createSignedTransfer(10_000, { balances: { EUR: 10_000 } });
+    const submission = { session: { ...firm.getScope(), user: firm.owner }, input, contentHash: 'hash' };
+    const results = await server.database
+      .transaction()
+      .execute((transaction) => acceptSubmissions(server.dependencies, transaction, [submission, submission]));
+    expect(results).toEqual(Array(2).fill({ orderId: input.orderId, status: 'submitted' }));
+  });
+
   test('a repeat returns the first result, even on a later day after execution', async () => {
     const { firm, payments, submission } = await createSignedTransfer();
     const firstResult = await payments.submitOrder(submission);

@@ -36,6 +36,10 @@ export interface Submission {
   contentHash: string;
 }
 
+type ExistingOrder = Pick<NewPayment, 'id' | 'status' | 'createdBy' | 'contentHash' | 'isApprovalRequired'> & {
+  abandonedAttemptIds?: string[];
+};
+
 const selectExistingOrders = definePreparedQuery((database, bindParameter: BindParameter<{ orderIds: string[] }>) =>
   database
     .selectFrom('payments')
@@ -50,7 +54,7 @@ function toResult(orderId: string, needsApproval: boolean): SubmissionResult {
 /** Returns the first result of a repeated submission, or null when the order id is free or names the user's own draft. */
 function findFirstResult(
   { session, input, contentHash }: Submission,
-  existingOrders: Awaited<ReturnType<typeof selectExistingOrders>>,
+  existingOrders: readonly ExistingOrder[],
 ): SubmissionResult | null {
   const existing = existingOrders.find(({ id }) => id === input.orderId);
   if (!existing) return null;
@@ -58,7 +62,7 @@ function findFirstResult(
   if (existing.status !== 'draft' || existing.createdBy !== session.user.id) {
     throw new ApiError('PAYMENT_ID_CONFLICT', `orderId ${input.orderId} is already used for other content`);
   }
-  if (existing.abandonedAttemptIds.includes(input.attemptId)) {
+  if (existing.abandonedAttemptIds?.includes(input.attemptId)) {
     throw new ApiError('SUBMISSION_ABANDONED', `attemptId ${input.attemptId} was resolved as not accepted`);
   }
   return null;
@@ -140,7 +144,7 @@ export async function acceptSubmissions(
     })),
   );
   // Read under the account lock: a concurrent duplicate must see the first result, not a balance reduced by it.
-  const existingOrders = await selectExistingOrders(transaction, {
+  const existingOrders: ExistingOrder[] = await selectExistingOrders(transaction, {
     orderIds: submissions.map(({ input }) => input.orderId),
   });
   const remainingFunds = new Map<string, Money>();
@@ -176,6 +180,8 @@ export async function acceptSubmissions(
     const orderWrites = buildWrites(submission, quote, needsApproval);
     if (orderWrites[0]?.createsHold) remainingFunds.set(account.id, subtractMoney(available, quote.totalDebit));
     writes.push(...orderWrites);
+    // A duplicate later in this batch must see the first result too.
+    existingOrders.unshift(...orderWrites.map(({ payment }) => payment));
     acceptedQuotes.push(quote);
     return toResult(orderId, needsApproval);
   }
