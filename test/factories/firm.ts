@@ -24,7 +24,7 @@ export function createEuros(minorUnits) {
 }
 
 export function createRandomIban() {
-  const bban = `37040044${String(randomInt(1e10)).padStart(10, '0')}`;
+  const bban = `${randomInt(1e7, 1e8)}${String(randomInt(1e10)).padStart(10, '0')}`;
   return `DE${calculateCheckDigits('DE', bban)}${bban}`;
 }
 

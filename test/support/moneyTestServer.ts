@@ -5,12 +5,17 @@ import { START_TIME, startTestServer } from './testServer';
 
 const SECONDS_PER_DAY = 86_400;
 
+/** Runs the checks of the verify-ledger command. */
+export async function listIntegrityProblems(database) {
+  return [...(await verifyLedger(database)), ...(await verifyPayments(database))];
+}
+
 /** Starts a server for one test file. After every test the books must be consistent, and the clock is reset. */
 export async function startMoneyTestServer() {
   const server = await startTestServer();
   afterAll(() => server.close());
   afterEach(async () => {
-    expect([...(await verifyLedger(server.database)), ...(await verifyPayments(server.database))]).toEqual([]);
+    expect(await listIntegrityProblems(server.database)).toEqual([]);
     server.clock.setTime(START_TIME);
   });
   return {
