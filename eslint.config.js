@@ -3,7 +3,14 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
-const untypedFiles = ['test/**', 'apps/mobile/test/**', '**/*.test.{ts,tsx}', '**/*.{js,cjs,mjs}', '*.config.ts'];
+const untypedFiles = [
+  'test/**',
+  'bench/**',
+  'apps/mobile/test/**',
+  '**/*.test.{ts,tsx}',
+  '**/*.{js,cjs,mjs}',
+  '*.config.ts',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'apps/mobile/{android,ios}', '**/expo-env.d.ts']),
