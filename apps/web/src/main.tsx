@@ -1,20 +1,17 @@
 import '@fontsource-variable/inter/wght.css';
 import './ui/global.css';
-import { ClientProvider, createDesktopClient } from '@bank/client/session';
+import { ClientProvider } from '@bank/client/session';
 import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from './app/App';
-import { browserAdapters } from './app/browserAdapters';
+import { createBrowserClient } from './app/createBrowserClient';
 import { applyDesignTokens } from './ui/designTokens';
 
 const container = document.getElementById('root');
 if (!container) throw new Error('element #root is missing from index.html');
 
 applyDesignTokens();
-const client = createDesktopClient({ apiUrl: window.location.origin, adapters: browserAdapters });
-for (const eventName of ['pointerdown', 'keydown', 'wheel']) {
-  window.addEventListener(eventName, () => client.recordActivity(), { capture: true, passive: true });
-}
+const client = createBrowserClient();
 
 createRoot(container).render(
   <StrictMode>

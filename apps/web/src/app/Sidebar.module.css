@@ -8,7 +8,6 @@
   padding: var(--space-xl) var(--space-md) var(--space-lg);
   overflow-y: auto;
   background: var(--color-panel);
-  scrollbar-width: thin;
 }
 
 .business,

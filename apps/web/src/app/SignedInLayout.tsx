@@ -1,8 +1,9 @@
 import { useTranslation } from '@bank/client/i18n';
 import { useIsOnline } from '@bank/client/session';
-import { WifiOff } from 'lucide-react';
 import { useRef } from 'react';
+import { SelectionProvider } from '../features/invoices/SelectionContext';
 import { Button } from '../ui/Button';
+import { OfflineBanner } from './OfflineBanner';
 import { Routes } from './Routes';
 import { Sidebar } from './Sidebar';
 import styles from './SignedInLayout.module.css';
@@ -21,15 +22,10 @@ export function SignedInLayout() {
         </div>
       </Sidebar>
       <main ref={mainRef} className={styles.main} tabIndex={-1}>
-        <div role="status">
-          {!isOnline && (
-            <p className={styles.offlineBanner}>
-              <WifiOff size={16} />
-              {t('desktop.states.offlineBanner')}
-            </p>
-          )}
-        </div>
-        <Routes />
+        <div role="status">{!isOnline && <OfflineBanner />}</div>
+        <SelectionProvider>
+          <Routes />
+        </SelectionProvider>
       </main>
     </div>
   );

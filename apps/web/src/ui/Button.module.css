@@ -64,6 +64,10 @@
   cursor: not-allowed;
 }
 
+.button[data-variant='plain'][aria-disabled='true'] {
+  background: none;
+}
+
 .spinner {
   animation: rotate 0.9s linear infinite;
 }

@@ -30,6 +30,8 @@ export function DateField({ label, value, minDate, maxDate, onChange }: DateFiel
       min={minDate}
       max={maxDate}
       value={error ? (invalidText ?? '') : value}
+      // The browser orders day and month by its own locale, which may differ from the user's language.
+      hint={format.formatLongDate(value)}
       error={error}
       onChange={(text) => {
         const isValid = findError(text) === null;

@@ -21,8 +21,12 @@ function Dialog({ title, onClose, children }: DialogProps) {
   // Closing before the element is removed makes the browser restore the focus.
   useLayoutEffect(() => {
     const dialog = dialogRef.current;
-    dialog?.showModal();
-    return () => dialog?.close();
+    if (!dialog) return;
+    dialog.showModal();
+    (
+      dialog.querySelector<HTMLElement>('input:checked') ?? dialog.querySelector<HTMLElement>('input, textarea')
+    )?.focus();
+    return () => dialog.close();
   }, []);
 
   /** The owner decides whether the dialog closes, and a side panel around it stays open. */

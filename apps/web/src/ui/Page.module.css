@@ -71,7 +71,7 @@
   outline-offset: -2px;
 }
 
-@container page (width < 56rem) {
+@media (width < 80rem) {
   .content {
     padding-inline: var(--space-lg);
   }

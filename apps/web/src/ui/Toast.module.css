@@ -1,6 +1,7 @@
 .region {
   position: fixed;
-  inset: var(--space-lg) 0 auto;
+  /* Above the selection bar. */
+  inset: auto 0 5rem;
   z-index: 10;
   display: flex;
   justify-content: center;
@@ -21,6 +22,6 @@
 
 @keyframes enter {
   from {
-    translate: 0 -100%;
+    translate: 0 var(--space-lg);
   }
 }

@@ -4,6 +4,7 @@
 *::before,
 *::after {
   box-sizing: border-box;
+  scrollbar-width: thin;
 }
 
 html,
@@ -18,7 +19,7 @@ body {
   font: var(--font-secondary);
   -webkit-font-smoothing: antialiased;
   overflow-wrap: break-word;
-  scrollbar-color: var(--color-control-border) transparent;
+  scrollbar-color: color-mix(in srgb, var(--color-control-border) 60%, transparent) transparent;
 }
 
 :where(body, h1, h2, h3, h4, p, dl, dd, ol, ul, figure, fieldset, legend) {

@@ -3,7 +3,7 @@
   flex: none;
   gap: var(--space-md);
   overflow-x: auto;
-  scrollbar-width: thin;
+  margin-bottom: var(--space-sm);
 }
 
 .card {

@@ -1,4 +1,4 @@
-import { useInvoiceList, useInvoiceSelection } from '@bank/client/invoices';
+import { useInvoiceList } from '@bank/client/invoices';
 import { usePresentation } from '@bank/client/presentation';
 import { useProfile } from '@bank/client/session';
 import type { InvoiceSummary } from '@bank/contract';
@@ -18,6 +18,7 @@ import { useFilterParam } from '../../ui/useFilterParam';
 import { createInvoiceColumns, type InvoiceSortKey } from './invoiceColumns';
 import { InvoicePanel } from './InvoicePanel';
 import { SelectionBar } from './SelectionBar';
+import { useSelectionContext } from './SelectionContext';
 
 /** The order that `listInvoices` applies without `sortBy`. */
 function getDefaultSort(tab: InvoiceTab | null): Sort<InvoiceSortKey> {
@@ -36,7 +37,7 @@ export function InvoicesPage() {
   const [searchText, setSearchText] = useState('');
   const [sort, setSort] = useState<Sort<InvoiceSortKey>>();
   const { query, tabs, emptyState, isSearching } = useInvoiceList({ tab: tabParam.value, searchText, ...sort });
-  const selection = useInvoiceSelection();
+  const selection = useSelectionContext();
   const { invoicesById } = useSyncExternalStore(selection.store.subscribe, selection.store.getState);
   const tab = isSearching ? null : tabParam.value;
 

@@ -7,7 +7,7 @@ import { Chip, Text } from '../../ui/Text';
 
 export function RunTable({ form }: { form: PaymentRunForm }) {
   const presentation = usePresentation();
-  const { t, format } = presentation;
+  const { t } = presentation;
   const columns: Column<RunRow>[] = [
     {
       header: t('invoices.invoice'),
@@ -16,20 +16,14 @@ export function RunTable({ form }: { form: PaymentRunForm }) {
     },
     {
       header: t('desktop.columns.reason'),
-      width: 11.5,
+      width: 18,
       renderCell: (row) => <Chip {...describeRunReason(row, presentation)} />,
-    },
-    {
-      header: t('invoices.detail.dueDate'),
-      width: 7.5,
-      hideOrder: 1,
-      renderCell: ({ invoice }) => format.formatDate(invoice.dueDate),
     },
     {
       header: t('desktop.columns.discount'),
       width: 6.5,
       align: 'end',
-      hideOrder: 2,
+      hideOrder: 1,
       renderCell: ({ discount, isSelectable }) =>
         isSelectable && discount.minorUnits > 0 && <AmountText amount={discount} tone="positive" />,
     },

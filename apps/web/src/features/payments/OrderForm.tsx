@@ -67,7 +67,12 @@ export function OrderForm({ form, total, caption, summary, children }: OrderForm
           {t('payments.actions.saveDraft')}
         </Button>
       </Stack>
-      <Text as="p" role="status" tone={reviewBlock ? 'danger' : 'neutral'} style={{ textAlign: 'center' }}>
+      <Text
+        as="p"
+        role="status"
+        tone={reviewBlock ? 'danger' : 'neutral'}
+        style={{ textAlign: 'center', textWrap: 'balance' }}
+      >
         {reviewBlock ?? t('desktop.signing.next')}
       </Text>
     </>

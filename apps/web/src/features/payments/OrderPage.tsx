@@ -22,12 +22,12 @@ export function OrderPage() {
       actions={ownDraft && <DraftActions draft={ownDraft} />}
     >
       <QueryState query={query}>
-        {() =>
+        {(firstPayment) =>
           ownDraft ? (
             <DraftReview draft={ownDraft} />
           ) : (
             <QueryState query={paymentsQuery}>
-              {(payments) => <OrderResult orderId={orderId} payments={payments} />}
+              {(payments) => <OrderResult firstPayment={firstPayment} payments={payments} />}
             </QueryState>
           )
         }

@@ -1,6 +1,6 @@
 import { describeOrderResult, describePaymentStatus, describePurpose } from '@bank/client/payments';
 import { usePresentation } from '@bank/client/presentation';
-import type { PaymentSummary } from '@bank/contract';
+import type { PaymentDetail, PaymentSummary } from '@bank/contract';
 import { Link } from 'wouter';
 import { AmountText } from '../../ui/AmountText';
 import { LinkButton } from '../../ui/Button';
@@ -9,19 +9,27 @@ import { Inline, Section, SplitLayout, Stack } from '../../ui/Layout';
 import { ListCard, ListRow } from '../../ui/Rows';
 import { Chip } from '../../ui/Text';
 import { ApprovalCode } from '../qrCodes/ApprovalCode';
-import { OrderTotal } from './OrderDetails';
+import { OrderDetails, OrderTotal } from './OrderDetails';
 import { OrderStatus } from './OrderStatus';
+import { usePaymentDescription } from './usePaymentDescription';
 
-export function OrderResult({ orderId, payments }: { orderId: string; payments: PaymentSummary[] }) {
+export function OrderResult({ firstPayment, payments }: { firstPayment: PaymentDetail; payments: PaymentSummary[] }) {
   const presentation = usePresentation();
   const { t, format } = presentation;
+  const { orderId } = firstPayment;
+  const description = usePaymentDescription(firstPayment);
   const result = describeOrderResult(payments, presentation);
   if (!result) return null;
   const isPendingApproval = result.state === 'pending_approval';
-  const doneButton = (
-    <LinkButton href="/payments" variant="primary">
-      {t('common.done')}
-    </LinkButton>
+  const actions = (
+    <Inline justify="center">
+      {payments.length === 1 && (
+        <LinkButton href={`/payments/${orderId}`}>{t('payments.actions.viewDetails')}</LinkButton>
+      )}
+      <LinkButton href="/payments" variant="primary">
+        {t('common.done')}
+      </LinkButton>
+    </Inline>
   );
   const summary = isPendingApproval ? (
     <ApprovalCode
@@ -30,7 +38,7 @@ export function OrderResult({ orderId, payments }: { orderId: string; payments: 
       instruction={t('desktop.approvals.otherInstruction')}
     />
   ) : (
-    <OrderStatus result={result} action={doneButton} />
+    <OrderStatus result={result} action={actions} />
   );
 
   return (
@@ -39,28 +47,31 @@ export function OrderResult({ orderId, payments }: { orderId: string; payments: 
         <OrderTotal order={result}>{result.saving && <Chip {...result.saving} />}</OrderTotal>
         {isPendingApproval && (
           <div role="status">
-            <Notice tone={result.tone} title={result.title}>
+            <Notice tone={result.tone} title={result.title} action={actions}>
               {result.explanation.message}
             </Notice>
           </div>
         )}
-        <Section title={t('payments.paymentCount', { count: payments.length })}>
-          <ListCard>
-            {payments.map((payment) => (
-              <ListRow
-                key={payment.id}
-                title={<Link href={`/payments/${payment.id}`}>{describePurpose(payment, presentation)}</Link>}
-                subtitle={format.formatDate(payment.executionDate)}
-              >
-                <Inline gap={16}>
-                  {payments.length > 1 && <Chip {...describePaymentStatus(payment, presentation)} />}
-                  <AmountText amount={payment.amount} variant="strong" />
-                </Inline>
-              </ListRow>
-            ))}
-          </ListCard>
-        </Section>
-        {isPendingApproval && <Inline>{doneButton}</Inline>}
+        {payments.length === 1 ? (
+          <OrderDetails order={description} headingLevel={2} />
+        ) : (
+          <Section title={t('payments.paymentCount', { count: payments.length })}>
+            <ListCard>
+              {payments.map((payment) => (
+                <ListRow
+                  key={payment.id}
+                  title={<Link href={`/payments/${payment.id}`}>{describePurpose(payment, presentation)}</Link>}
+                  subtitle={format.formatDate(payment.executionDate)}
+                >
+                  <Inline gap={16}>
+                    <Chip {...describePaymentStatus(payment, presentation)} />
+                    <AmountText amount={payment.amount} variant="strong" />
+                  </Inline>
+                </ListRow>
+              ))}
+            </ListCard>
+          </Section>
+        )}
       </Stack>
     </SplitLayout>
   );

@@ -1,6 +1,5 @@
-import { useAccounts } from '@bank/client/accounts';
-import { describePayment, usePayment } from '@bank/client/payments';
-import { usePresentation } from '@bank/client/presentation';
+import { useTranslation } from '@bank/client/i18n';
+import { usePayment } from '@bank/client/payments';
 import type { PaymentDetail } from '@bank/contract';
 import { NoticeList } from '../../ui/Feedback';
 import { Section } from '../../ui/Layout';
@@ -10,38 +9,36 @@ import { ListCard, ListRow } from '../../ui/Rows';
 import { Chip, Text } from '../../ui/Text';
 import { OrderDetails, OrderTotal } from './OrderDetails';
 import { PaymentActions } from './PaymentActions';
+import { usePaymentDescription } from './usePaymentDescription';
+
+function PaymentContent({ payment }: { payment: PaymentDetail }) {
+  const { t } = useTranslation();
+  const description = usePaymentDescription(payment);
+  return (
+    <>
+      <OrderTotal order={description}>
+        <Chip {...description.status} />
+      </OrderTotal>
+      <NoticeList notices={description.notices} />
+      <PaymentActions payment={payment} />
+      <OrderDetails order={description} headingLevel={3} />
+      <Section headingLevel={3} title={t('payments.detail.history')}>
+        <ListCard>
+          {description.history.map(({ title, caption, note }, index) => (
+            <ListRow key={index} title={title} subtitle={caption} footer={note && <Text isMultiline>{note}</Text>} />
+          ))}
+        </ListCard>
+      </Section>
+    </>
+  );
+}
 
 export function PaymentPanel({ paymentId, onClose }: { paymentId: string; onClose: () => void }) {
-  const presentation = usePresentation();
-  const { t } = presentation;
+  const { t } = useTranslation();
   const query = usePayment(paymentId);
-  const accounts = useAccounts().data;
-
-  function renderPayment(payment: PaymentDetail) {
-    const sourceAccount = accounts?.find(({ id }) => id === payment.sourceAccountId);
-    const description = describePayment(payment, sourceAccount, presentation);
-    return (
-      <>
-        <OrderTotal order={description}>
-          <Chip {...description.status} />
-        </OrderTotal>
-        <NoticeList notices={description.notices} />
-        <PaymentActions payment={payment} />
-        <OrderDetails order={description} headingLevel={3} />
-        <Section headingLevel={3} title={t('payments.detail.history')}>
-          <ListCard>
-            {description.history.map(({ title, caption, note }, index) => (
-              <ListRow key={index} title={title} subtitle={caption} footer={note && <Text isMultiline>{note}</Text>} />
-            ))}
-          </ListCard>
-        </Section>
-      </>
-    );
-  }
-
   return (
     <SidePanel title={t('payments.detail.title')} onClose={onClose}>
-      <QueryState query={query}>{renderPayment}</QueryState>
+      <QueryState query={query}>{(payment) => <PaymentContent payment={payment} />}</QueryState>
     </SidePanel>
   );
 }

@@ -28,7 +28,7 @@ function TransferForm(options: { payeeId: string | undefined; template: OrderTem
       caption={payee && t('payments.toRecipient', { name: payee.name })}
       summary={<DetailList items={form.summaryItems} />}
     >
-      <Stack gap={8}>
+      <Stack gap={12}>
         <SelectField
           label={t('payments.fields.payee')}
           options={payee ? payeeOptions : [{ value: '', label: t('payments.transfer.choosePayee') }, ...payeeOptions]}

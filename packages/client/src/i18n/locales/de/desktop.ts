@@ -104,7 +104,6 @@ export const desktop: Translation<typeof english> = {
     tooLate: 'Spätestens {{date}}',
   },
   states: {
-    offlineBanner: 'Sie sind offline. Die Zahlen sind möglicherweise nicht aktuell.',
     refreshFailed: 'Aktualisierung fehlgeschlagen',
     reloadHint: 'Prüfen Sie Ihre Verbindung und laden Sie die Seite neu.',
     reload: 'Neu laden',

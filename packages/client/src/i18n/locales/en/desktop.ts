@@ -94,7 +94,6 @@ export const desktop = {
     tooLate: 'Choose {{date}} or earlier',
   },
   states: {
-    offlineBanner: "You're offline. Figures may be out of date.",
     refreshFailed: "This couldn't be updated",
     reloadHint: 'Check your connection, then reload the page.',
     reload: 'Reload',

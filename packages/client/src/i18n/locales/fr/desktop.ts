@@ -103,7 +103,6 @@ export const desktop: Translation<typeof english> = {
     tooLate: 'Au plus tard le {{date}}',
   },
   states: {
-    offlineBanner: 'Vous êtes hors ligne. Les chiffres ne sont peut-être plus à jour.',
     refreshFailed: 'Mise à jour impossible',
     reloadHint: 'Vérifiez votre connexion, puis rechargez la page.',
     reload: 'Recharger',
