@@ -7,6 +7,7 @@ import type { ServerConfig } from './config';
 import { startChangeNotifier } from './database/changeNotifier';
 import { createDatabase, createPool } from './database/createDatabase';
 import type { Dependencies } from './dependencies';
+import { getSessionCookieName } from './features/auth/cookies';
 import { registerProcessorCallback } from './features/bankFeed/processorCallback';
 import { registerBodyParsers } from './http/bodyParsers';
 import { registerDesktopAssets } from './http/desktopAssets';
@@ -72,7 +73,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   registerProcedures(fastify, dependencies);
   await registerProcessorCallback(fastify, dependencies);
   registerHealthRoutes(fastify, database);
-  registerOpenApiRoute(fastify, config.publicUrl, 'session');
+  registerOpenApiRoute(fastify, config.publicUrl, getSessionCookieName(config));
   await registerDesktopAssets(fastify, config.webDirectory);
 
   return {

@@ -50,6 +50,10 @@ export class RequestLogController extends LogController {
     // requestCompleted logs the request.
   }
 
+  override serverListening(): void {
+    // The entry point reports the address once the worker runs too.
+  }
+
   override requestCompleted(error: Error | null | undefined, request: FastifyRequest, reply: FastifyReply): void {
     const { method } = request;
     const { statusCode } = reply;
