@@ -4,8 +4,8 @@ import { compactItems, type NoticeContent, type Presentation } from '../presenta
 
 /** Returns who created the order and what it pays, in one short line. */
 export function describeApprovalOrigin(
-  { createdBy, invoiceCount, type }: ApprovalSummary,
   { t }: Presentation,
+  { createdBy, invoiceCount, type }: ApprovalSummary,
 ): string {
   const purpose = invoiceCount > 0 ? t('payments.invoiceCount', { count: invoiceCount }) : t(`payments.types.${type}`);
   return `${t('approvals.createdBy', { name: createdBy.displayName })} · ${purpose}`;
@@ -13,8 +13,8 @@ export function describeApprovalOrigin(
 
 /** Describes the discount that waiting has cost already, and the one that it is about to cost. */
 export function describeApprovalDiscounts(
-  { total, submittedTotal, discountAtRisk }: ApprovalSummary,
   { t, format }: Presentation,
+  { total, submittedTotal, discountAtRisk }: ApprovalSummary,
 ): NoticeContent[] {
   return compactItems<NoticeContent>([
     total.minorUnits !== submittedTotal.minorUnits && {
@@ -35,10 +35,10 @@ export function describeApprovalDiscounts(
   ]);
 }
 
-export function describeApproval(approval: ApprovalDetail, presentation: Presentation): OrderDescription {
+export function describeApproval(presentation: Presentation, approval: ApprovalDetail): OrderDescription {
   const { t, format } = presentation;
   const { createdBy, createdAt, payeeAccountFlag, payeeVerification } = approval;
-  const description = describeQuotedOrder(approval.quote, approval.sourceAccount, presentation);
+  const description = describeQuotedOrder(presentation, approval.quote, approval.sourceAccount);
   return {
     ...description,
     termItems: [
@@ -51,8 +51,8 @@ export function describeApproval(approval: ApprovalDetail, presentation: Present
         title: t(`approvals.accountFlags.${payeeAccountFlag}`),
         message: t('approvals.accountFlagHint'),
       },
-      payeeVerification && describeVerification(payeeVerification, presentation),
-      ...describeApprovalDiscounts(approval, presentation),
+      payeeVerification && describeVerification(presentation, payeeVerification),
+      ...describeApprovalDiscounts(presentation, approval),
     ]),
   };
 }

@@ -16,8 +16,8 @@ const tonesByReason = {
 
 /** Describes why the suggestion includes or omits an invoice. */
 export function describeRunReason(
-  { invoice, reason, tier, discount }: RunRow,
   { t, format, today }: Presentation,
+  { invoice, reason, tier, discount }: RunRow,
 ): TonedLabel {
   if (reason === 'blocked')
     return { label: t(`runs.reasons.${findInvoiceBlock(invoice) ?? 'INVOICE_RESERVED'}`), tone: 'neutral' };
@@ -31,9 +31,9 @@ export function describeRunReason(
 }
 
 export function describeBudget(
+  { t, format }: Presentation,
   { available, committed, budget }: RunSuggestion,
   cashToKeep: Money,
-  { t, format }: Presentation,
 ): DetailItem[] {
   const describeDeduction = (label: string, amount: Money) =>
     amount.minorUnits > 0 && { label, value: format.formatSignedMoney(negateMoney(amount)) };
@@ -46,9 +46,9 @@ export function describeBudget(
 }
 
 export function describeRunNotices(
+  { t, format }: Presentation,
   { unusedCredit }: RunSuggestion,
   { amountOverBudget, omittedDueCount }: RunSummary,
-  { t, format }: Presentation,
 ): NoticeContent[] {
   return compactItems<NoticeContent>([
     amountOverBudget.minorUnits > 0 && {

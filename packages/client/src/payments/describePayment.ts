@@ -19,25 +19,25 @@ const tonesByState: Record<OrderState, Tone> = {
   cancelled: 'neutral',
 };
 
-function describeState(state: OrderState, { t }: Presentation): TonedLabel {
+function describeState({ t }: Presentation, state: OrderState): TonedLabel {
   return { label: t(`payments.states.${state}`), tone: tonesByState[state] };
 }
 
-export function describePaymentStatus(payment: PaymentSummary, presentation: Presentation): TonedLabel {
-  return describeState(getPaymentState(payment), presentation);
+export function describePaymentStatus(presentation: Presentation, payment: PaymentSummary): TonedLabel {
+  return describeState(presentation, getPaymentState(payment));
 }
 
 /** Returns what the payment is for, in one short line. */
-export function describePurpose({ invoiceCount, reference, type }: PaymentSummary, { t }: Presentation): string {
+export function describePurpose({ t }: Presentation, { invoiceCount, reference, type }: PaymentSummary): string {
   if (invoiceCount > 1 || (invoiceCount === 1 && reference === ''))
     return t('payments.invoiceCount', { count: invoiceCount });
   return reference || t(`payments.types.${type}`);
 }
 
 function explainState(
+  { t, format }: Presentation,
   state: OrderState,
   { executionDate, failure }: Pick<PaymentSummary, 'executionDate' | 'failure'>,
-  { t, format }: Presentation,
 ): NoticeContent {
   const explanation = t(`payments.stateDescriptions.${state}`, { date: format.formatDate(executionDate) });
   return {
@@ -48,13 +48,13 @@ function explainState(
 }
 
 /** Describes the live result of an order. Returns null for an order without payments. */
-export function describeOrderResult(payments: readonly PaymentSummary[], presentation: Presentation) {
+export function describeOrderResult(presentation: Presentation, payments: readonly PaymentSummary[]) {
   const { t, format } = presentation;
   const [firstPayment] = payments;
   if (!firstPayment) return null;
   const { destination, executionDate, amount } = firstPayment;
   const state = getOrderState(payments);
-  const status = describeState(state, presentation);
+  const status = describeState(presentation, state);
   const failure = payments.find((payment) => getPaymentState(payment) === state)?.failure ?? null;
   const executedPayments = payments.filter((payment) => getPaymentState(payment) === 'executed');
   const earnedDiscount = sumMoney(
@@ -65,7 +65,7 @@ export function describeOrderResult(payments: readonly PaymentSummary[], present
     state,
     title: state === 'pending_approval' ? t('payments.result.sentForApproval') : status.label,
     tone: status.tone,
-    explanation: explainState(state, { executionDate, failure }, presentation),
+    explanation: explainState(presentation, state, { executionDate, failure }),
     recipientName: destination.name,
     total: sumMoney(
       payments.map((payment) => payment.amount),
@@ -88,9 +88,9 @@ export interface PaymentDescription extends OrderDescription {
 }
 
 export function describePayment(
+  presentation: Presentation,
   payment: PaymentDetail,
   sourceAccount: Account | undefined,
-  presentation: Presentation,
 ): PaymentDescription {
   const { t, format } = presentation;
   const { amount, fee, debit, fxRate, approvedBy, processorRef } = payment;
@@ -100,20 +100,20 @@ export function describePayment(
       ? null
       : {
           label: t(payment.isDebitEstimated ? 'payments.fields.indicativeRate' : 'payments.fields.finalRate'),
-          value: formatRate(fxRate, fee.currency, amount.currency, presentation),
+          value: formatRate(presentation, fxRate, fee.currency, amount.currency),
         };
   return {
-    status: describeState(state, presentation),
+    status: describeState(presentation, state),
     total: amount,
     recipientName: payment.destination.name,
-    notices: state === 'executed' ? [] : [explainState(state, payment, presentation)],
+    notices: state === 'executed' ? [] : [explainState(presentation, state, payment)],
     termItems: compactItems<DetailItem>([
-      ...describeTerms([payment], sourceAccount, presentation),
+      ...describeTerms(presentation, [payment], sourceAccount),
       { label: t('payments.fields.createdBy'), value: payment.createdBy.displayName },
       approvedBy && { label: t('payments.fields.approvedBy'), value: approvedBy.displayName },
       processorRef !== null && { label: t('payments.fields.processorRef'), value: processorRef },
     ]),
-    chargeItems: debit && isDebitExpected(state) ? describeCharges({ ...payment, debit, rateItem }, presentation) : [],
+    chargeItems: debit && isDebitExpected(state) ? describeCharges(presentation, { ...payment, debit, rateItem }) : [],
     allocations: payment.allocations,
     history: payment.history.map(({ type, at, actorName, note }) => ({
       title: t(`payments.events.${type}`),

@@ -15,22 +15,22 @@ export interface OrderDescription {
 }
 
 export function describeQuotedOrder(
+  presentation: Presentation,
   quote: PaymentQuote,
   sourceAccount: Account,
-  presentation: Presentation,
 ): Omit<OrderDescription, 'notices'> {
   return {
     total: quote.total,
     recipientName: quote.payments[0]?.destination.name ?? '',
-    termItems: describeTerms(quote.payments, sourceAccount, presentation),
-    chargeItems: describeQuote(quote, presentation),
+    termItems: describeTerms(presentation, quote.payments, sourceAccount),
+    chargeItems: describeQuote(presentation, quote),
     allocations: quote.payments.flatMap(({ allocations }) => allocations),
   };
 }
 
 export function describeVerification(
-  { result, accountHolderName }: PayeeVerification,
   { t }: Presentation,
+  { result, accountHolderName }: PayeeVerification,
 ): NoticeContent {
   const summary = t(`payments.verification.${result}`, { name: accountHolderName ?? '' });
   if (result === 'match') return { tone: 'positive', message: summary };
@@ -41,12 +41,12 @@ export function describeVerification(
   };
 }
 
-export function describeLostDiscount(lostDiscount: Money, { t, format }: Presentation): NoticeContent | null {
+export function describeLostDiscount({ t, format }: Presentation, lostDiscount: Money): NoticeContent | null {
   if (lostDiscount.minorUnits === 0) return null;
   return { tone: 'warning', message: t('payments.review.lostDiscount', { amount: format.formatMoney(lostDiscount) }) };
 }
 
-function describeApprovalRule(review: PaymentReview, { t }: Presentation): NoticeContent {
+function describeApprovalRule({ t }: Presentation, review: PaymentReview): NoticeContent {
   return findReviewBlock(review) === 'NO_APPROVER'
     ? { tone: 'warning', title: t('payments.review.noApproverTitle'), message: t('payments.review.noApprover') }
     : {
@@ -56,13 +56,13 @@ function describeApprovalRule(review: PaymentReview, { t }: Presentation): Notic
       };
 }
 
-export function describeReview(review: PaymentReview, presentation: Presentation): OrderDescription {
+export function describeReview(presentation: Presentation, review: PaymentReview): OrderDescription {
   return {
-    ...describeQuotedOrder(review.quote, review.sourceAccount, presentation),
+    ...describeQuotedOrder(presentation, review.quote, review.sourceAccount),
     notices: compactItems([
-      review.payeeVerification && describeVerification(review.payeeVerification, presentation),
-      describeLostDiscount(review.lostDiscount, presentation),
-      review.isApprovalRequired && describeApprovalRule(review, presentation),
+      review.payeeVerification && describeVerification(presentation, review.payeeVerification),
+      describeLostDiscount(presentation, review.lostDiscount),
+      review.isApprovalRequired && describeApprovalRule(presentation, review),
     ]),
   };
 }

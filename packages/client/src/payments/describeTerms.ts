@@ -12,11 +12,11 @@ import {
 import { formatDestinationAccount } from '../payees';
 import { compactItems, type DetailItem, type Presentation } from '../presentation';
 
-export function formatRate(rate: string, sourceCurrency: string, currency: string, { format }: Presentation): string {
+export function formatRate({ format }: Presentation, rate: string, sourceCurrency: string, currency: string): string {
   return `1 ${sourceCurrency} = ${format.formatDecimal(rate)} ${currency}`;
 }
 
-export function describeDestination(destination: Destination, { t }: Presentation): DetailItem {
+export function describeDestination({ t }: Presentation, destination: Destination): DetailItem {
   const { name, bic, town, country } = destination;
   const bankAndAddress = compactItems([bic, town !== null && `${town}, ${country}`]).join(' · ');
   return {
@@ -27,15 +27,15 @@ export function describeDestination(destination: Destination, { t }: Presentatio
 }
 
 export function describeConversion(
+  presentation: Presentation,
   { rate, rateDate, isStale }: Conversion,
   sourceCurrency: string,
   currency: string,
-  presentation: Presentation,
 ): DetailItem {
   const { t, format } = presentation;
   return {
     label: t('payments.fields.indicativeRate'),
-    value: formatRate(rate, sourceCurrency, currency, presentation),
+    value: formatRate(presentation, rate, sourceCurrency, currency),
     note: t(isStale ? 'payments.staleRateDate' : 'payments.rateDate', { date: format.formatDate(rateDate) }),
     tone: isStale ? 'warning' : undefined,
   };
@@ -43,16 +43,16 @@ export function describeConversion(
 
 /** Describes who is paid, from where and when. The payments of one order differ only in amount and reference. */
 export function describeTerms(
+  presentation: Presentation,
   payments: readonly Pick<PaymentTerms, 'destination' | 'executionDate' | 'reference' | 'type'>[],
   sourceAccount: Account | undefined,
-  presentation: Presentation,
 ): DetailItem[] {
   const { t, format, today } = presentation;
   const [payment] = payments;
   if (!payment) return [];
   const { destination, executionDate, reference, type } = payment;
   return compactItems<DetailItem>([
-    describeDestination(destination, presentation),
+    describeDestination(presentation, destination),
     sourceAccount && {
       label: t('payments.fields.sourceAccount'),
       value: sourceAccount.name,
@@ -82,8 +82,8 @@ interface Charges {
 
 /** Describes the calculation from the invoiced amount down to the debit. */
 export function describeCharges(
-  { amount, discount, fee, debit, isDebitEstimated, rateItem }: Charges,
   { t, format }: Presentation,
+  { amount, discount, fee, debit, isDebitEstimated, rateItem }: Charges,
 ): DetailItem[] {
   return compactItems<DetailItem>([
     { label: t('payments.fields.amount'), value: format.formatMoney(addMoney(amount, discount)) },
@@ -102,18 +102,15 @@ export function describeCharges(
   ]);
 }
 
-export function describeQuote(quote: PaymentQuote, presentation: Presentation): DetailItem[] {
+export function describeQuote(presentation: Presentation, quote: PaymentQuote): DetailItem[] {
   const { total, discount, fee, totalDebit, conversion } = quote;
-  const rateItem = conversion && describeConversion(conversion, totalDebit.currency, total.currency, presentation);
-  return describeCharges(
-    {
-      amount: total,
-      discount,
-      fee,
-      debit: totalDebit,
-      isDebitEstimated: total.currency !== totalDebit.currency,
-      rateItem,
-    },
-    presentation,
-  );
+  const rateItem = conversion && describeConversion(presentation, conversion, totalDebit.currency, total.currency);
+  return describeCharges(presentation, {
+    amount: total,
+    discount,
+    fee,
+    debit: totalDebit,
+    isDebitEstimated: total.currency !== totalDebit.currency,
+    rateItem,
+  });
 }

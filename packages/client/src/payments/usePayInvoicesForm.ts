@@ -1,4 +1,4 @@
-import { isApprovalRequired } from '@bank/domain';
+import { findSupplierAccount, isApprovalRequired } from '@bank/domain';
 import * as v from 'valibot';
 import { useRetainedValues } from '../forms';
 import { useInvoiceOverview } from '../invoices';
@@ -57,9 +57,8 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
   const currency = invoices[0]?.outstanding.currency;
   const fields = useOrderFields(values, updateValues, currency);
   const supplierAccounts = useInvoiceOverview().data?.supplierAccounts;
-  const findSupplier = (accountCurrency: string | null | undefined) =>
-    supplierAccounts?.find((account) => account.currency === accountCurrency)?.destination;
-  const supplier = supplierAccounts && (findSupplier(currency) ?? findSupplier(null) ?? null);
+  const supplier =
+    supplierAccounts && currency ? (findSupplierAccount(supplierAccounts, currency)?.destination ?? null) : undefined;
 
   const { lostDiscount, total, ...preview } = previewInvoicePayment({
     ...values,
@@ -79,7 +78,7 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
     headline: total && supplier && { total, recipientName: supplier.name },
     hasTypedInput: preview.lines.some(({ amountText }) => amountText),
     notices: compactItems<NoticeContent>([
-      lostDiscount && describeLostDiscount(lostDiscount, presentation),
+      lostDiscount && describeLostDiscount(presentation, lostDiscount),
       quote &&
         isApprovalRequired(user, quote.total, pricing.rates) && {
           tone: 'neutral',
@@ -88,10 +87,10 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
         },
     ]),
     termItems: compactItems<DetailItem>([
-      supplier && describeDestination(supplier, presentation),
+      supplier && describeDestination(presentation, supplier),
       reference !== undefined && { label: t('payments.fields.reference'), value: reference },
     ]),
-    chargeItems: quote ? describeQuote(quote, presentation) : [],
+    chargeItems: quote ? describeQuote(presentation, quote) : [],
     /** Null pays the invoice in full. */
     setAmountText: (invoiceId: string, amountText: string | null) =>
       updateValues({ amountTexts: { ...values.amountTexts, [invoiceId]: amountText } }),

@@ -109,8 +109,8 @@ export function useTransferForm({ payeeId, template = null }: TransferOptions) {
     summaryItems: compactItems<DetailItem>([
       payee && { label: t('payments.fields.type'), value: t(`payments.types.${getTransferType(payee, currency)}`) },
       ...(preview.quote
-        ? describeQuote(preview.quote, presentation)
-        : [conversion && describeConversion(conversion, sourceCurrency, currency, presentation)]),
+        ? describeQuote(presentation, preview.quote)
+        : [conversion && describeConversion(presentation, conversion, sourceCurrency, currency)]),
     ]),
     availableText:
       fields.sourceAccount &&

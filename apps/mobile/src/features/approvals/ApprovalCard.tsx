@@ -22,9 +22,9 @@ export function ApprovalCard({ approval, children }: { approval: ApprovalSummary
           onPress={() => router.push(`/approvals/${orderId}`)}
         >
           <Text variant="secondary" color="textMuted">
-            {describeApprovalOrigin(approval, presentation)}
+            {describeApprovalOrigin(presentation, approval)}
           </Text>
-          {describeApprovalDiscounts(approval, presentation).map(({ message }) => (
+          {describeApprovalDiscounts(presentation, approval).map(({ message }) => (
             <Text key={message} variant="secondary" weight="medium" color="warning" style={styles.warning}>
               {message}
             </Text>

@@ -39,7 +39,7 @@ export function ApprovalDetailScreen() {
       dataUpdatedAt={query.dataUpdatedAt}
     >
       <QueryView query={query}>
-        {(data) => <OrderSummary description={describeApproval(data, presentation)} />}
+        {(data) => <OrderSummary description={describeApproval(presentation, data)} />}
       </QueryView>
       {approval && step === 'rejecting' && <RejectSheet approval={approval} onClose={() => setStep('reading')} />}
     </Screen>

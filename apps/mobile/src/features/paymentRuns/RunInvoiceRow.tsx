@@ -12,7 +12,7 @@ interface RunInvoiceRowProps {
 export function RunInvoiceRow({ row, isSelected, onChange }: RunInvoiceRowProps) {
   const presentation = usePresentation();
   const { id, number } = row.invoice;
-  const { label, tone } = describeRunReason(row, presentation);
+  const { label, tone } = describeRunReason(presentation, row);
   return (
     <ListRow
       title={number}

@@ -13,8 +13,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Notice, Panel, Section, Text, useTheme } from '../../ui';
-import { useAnnouncement } from '../../ui/useAnnouncement';
+import { Icon, Notice, Panel, Section, Text, useAnnouncement, useTheme } from '../../ui';
 import { CancelPaymentButton } from './CancelPaymentButton';
 import { OrderHeadline } from './OrderHeadline';
 import { PaymentRow } from './PaymentRow';
@@ -35,7 +34,7 @@ const iconsByState: Record<OrderState, LucideIcon> = {
 export function OrderResult({ orderId, payments }: { orderId: string; payments: readonly PaymentSummary[] }) {
   const presentation = usePresentation();
   const { colors } = useTheme();
-  const result = describeOrderResult(payments, presentation);
+  const result = describeOrderResult(presentation, payments);
   useAnnouncement(result?.title);
   if (!result) return null;
   const { foreground, surface } = toneColors[result.tone];

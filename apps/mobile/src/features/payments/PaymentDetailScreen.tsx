@@ -37,7 +37,7 @@ export function PaymentDetailScreen() {
     >
       <QueryView query={query}>
         {(data) => {
-          const description = describePayment(data, sourceAccount, presentation);
+          const description = describePayment(presentation, data, sourceAccount);
           return (
             <>
               <OrderSummary description={description} />

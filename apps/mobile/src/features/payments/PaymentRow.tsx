@@ -12,9 +12,9 @@ export function PaymentRow({ payment }: { payment: PaymentSummary }) {
       amount={payment.amount}
       onPress={() => router.push(`/payments/${payment.id}`)}
     >
-      <SplitLine end={<StatusChip {...describePaymentStatus(payment, presentation)} />}>
+      <SplitLine end={<StatusChip {...describePaymentStatus(presentation, payment)} />}>
         <Text variant="secondary" color="textMuted" numberOfLines={1}>
-          {`${presentation.format.formatDayMonth(payment.executionDate)} · ${describePurpose(payment, presentation)}`}
+          {`${presentation.format.formatDayMonth(payment.executionDate)} · ${describePurpose(presentation, payment)}`}
         </Text>
       </SplitLine>
     </ListRow>

@@ -71,7 +71,7 @@ function OrderReview({ order, isDraft }: { order: Order; isDraft: boolean }) {
     <Screen title={t('payments.review.title')} footer={footer} onRefresh={query.refetch}>
       {haveTermsChanged && <Notice {...describeChangedTerms(presentation)} />}
       <QueryView query={{ data: review, error: query.error, refetch: query.refetch }}>
-        {(data) => <OrderSummary description={describeReview(data, presentation)} />}
+        {(data) => <OrderSummary description={describeReview(presentation, data)} />}
       </QueryView>
       {isDraft && (
         <Button

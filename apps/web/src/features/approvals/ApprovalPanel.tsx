@@ -24,7 +24,7 @@ export function ApprovalPanel({ orderId, nextOrderId, onClose }: ApprovalPanelPr
   const paymentsQuery = useOrderPayments(orderId);
 
   function renderPendingOrder(approval: ApprovalDetail) {
-    const order = describeApproval(approval, presentation);
+    const order = describeApproval(presentation, approval);
     return (
       <>
         <OrderTotal order={order} />
@@ -44,7 +44,7 @@ export function ApprovalPanel({ orderId, nextOrderId, onClose }: ApprovalPanelPr
   }
 
   function renderDecidedOrder(payments: PaymentSummary[]) {
-    const result = describeOrderResult(payments, presentation);
+    const result = describeOrderResult(presentation, payments);
     const actions = (
       <Inline justify="center">
         <LinkButton href={`/payments/${orderId}`}>{t('payments.actions.viewDetails')}</LinkButton>

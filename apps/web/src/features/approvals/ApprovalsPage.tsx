@@ -28,7 +28,7 @@ export function ApprovalsPage() {
       header: t('payments.detail.title'),
       width: 16,
       hideOrder: 3,
-      renderCell: (approval) => <Text tone="neutral">{describeApprovalOrigin(approval, presentation)}</Text>,
+      renderCell: (approval) => <Text tone="neutral">{describeApprovalOrigin(presentation, approval)}</Text>,
     },
     {
       header: t('desktop.columns.discount'),

@@ -17,7 +17,7 @@ export function RunTable({ form }: { form: PaymentRunForm }) {
     {
       header: t('desktop.columns.reason'),
       width: 18,
-      renderCell: (row) => <Chip {...describeRunReason(row, presentation)} />,
+      renderCell: (row) => <Chip {...describeRunReason(presentation, row)} />,
     },
     {
       header: t('desktop.columns.discount'),

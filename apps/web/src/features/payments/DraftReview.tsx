@@ -16,7 +16,7 @@ export function DraftReview({ draft }: { draft: Order }) {
   const query = useOrderReview(draft);
 
   function renderReview(review: PaymentReview) {
-    const order = describeReview(review, presentation);
+    const order = describeReview(presentation, review);
     const blockCode = findReviewBlock(review);
     const summary = blockCode ? (
       <EmptyState

@@ -18,7 +18,7 @@ export function OrderResult({ firstPayment, payments }: { firstPayment: PaymentD
   const { t, format } = presentation;
   const { orderId } = firstPayment;
   const description = usePaymentDescription(firstPayment);
-  const result = describeOrderResult(payments, presentation);
+  const result = describeOrderResult(presentation, payments);
   if (!result) return null;
   const isPendingApproval = result.state === 'pending_approval';
   const actions = (
@@ -60,11 +60,11 @@ export function OrderResult({ firstPayment, payments }: { firstPayment: PaymentD
               {payments.map((payment) => (
                 <ListRow
                   key={payment.id}
-                  title={<Link href={`/payments/${payment.id}`}>{describePurpose(payment, presentation)}</Link>}
+                  title={<Link href={`/payments/${payment.id}`}>{describePurpose(presentation, payment)}</Link>}
                   subtitle={format.formatDate(payment.executionDate)}
                 >
                   <Inline gap={16}>
-                    <Chip {...describePaymentStatus(payment, presentation)} />
+                    <Chip {...describePaymentStatus(presentation, payment)} />
                     <AmountText amount={payment.amount} variant="strong" />
                   </Inline>
                 </ListRow>

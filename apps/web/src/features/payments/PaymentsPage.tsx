@@ -33,13 +33,13 @@ export function PaymentsPage() {
       header: t('payments.fields.reference'),
       width: 13,
       hideOrder: 2,
-      renderCell: (payment) => <Text tone="neutral">{describePurpose(payment, presentation)}</Text>,
+      renderCell: (payment) => <Text tone="neutral">{describePurpose(presentation, payment)}</Text>,
     },
     {
       header: t('invoices.status'),
       width: 10,
       hideOrder: 4,
-      renderCell: (payment) => <Chip {...describePaymentStatus(payment, presentation)} />,
+      renderCell: (payment) => <Chip {...describePaymentStatus(presentation, payment)} />,
     },
     {
       header: t('desktop.columns.date'),

@@ -6,5 +6,5 @@ import type { PaymentDetail } from '@bank/contract';
 export function usePaymentDescription(payment: PaymentDetail) {
   const presentation = usePresentation();
   const sourceAccount = useAccounts().data?.find(({ id }) => id === payment.sourceAccountId);
-  return describePayment(payment, sourceAccount, presentation);
+  return describePayment(presentation, payment, sourceAccount);
 }
