@@ -13,7 +13,7 @@ export interface DesktopClient extends Client {
   restoreSession: () => Promise<void>;
 }
 
-/** The desktop authenticates by cookie and stores nothing in the browser. */
+/** The desktop authenticates by cookie and stores no account data in the browser. */
 export function createDesktopClient(options: { apiUrl: string; adapters: PlatformAdapters }): DesktopClient {
   const storagesByUserId = new Map<string, UserStorage>();
   const core = createClientCore({
@@ -28,7 +28,8 @@ export function createDesktopClient(options: { apiUrl: string; adapters: Platfor
   });
 
   async function restoreSession(): Promise<void> {
-    const profile = await core.getApi().auth.getProfile.call();
+    const { profile } = await core.getApi().auth.findDesktopSession.call();
+    if (!profile) throw new Error('the session cookie is missing or invalid');
     const userStorage = storagesByUserId.get(profile.user.id) ?? createMemoryUserStorage();
     storagesByUserId.set(profile.user.id, userStorage);
     core.beginSession({ profile, userStorage });
