@@ -15,7 +15,7 @@ export type CallInterceptor = (procedure: ProcedureInfo, sendCall: () => Promise
 interface ApiOptions {
   apiUrl: string;
   getHeaders: () => Record<string, string>;
-  interceptCall: CallInterceptor;
+  interceptCall?: CallInterceptor;
 }
 
 function getTimeoutMs(path: readonly string[]): number {
@@ -33,7 +33,7 @@ export function createApi({ apiUrl, getHeaders, interceptCall }: ApiOptions): Ap
       interceptors: [
         (options) => {
           const procedure = findProcedure(options.path);
-          return procedure ? interceptCall(procedure, () => options.next()) : options.next();
+          return procedure && interceptCall ? interceptCall(procedure, () => options.next()) : options.next();
         },
       ],
     },

@@ -4,6 +4,7 @@ export { createClientCore, type Client, type ClientCore } from './createClientCo
 export { createDesktopClient, type DesktopClient } from './createDesktopClient';
 export { isIdleTimeoutExceeded } from './idleTimer';
 export * from './sessionHooks';
+export { getClockOffsetMs } from './sessionServices';
 export type { Appearance, SessionEndReason } from './sessionStore';
 export { createThrottle, waitForDelay } from './timers';
 export { useClient, useSessionState } from './useClient';

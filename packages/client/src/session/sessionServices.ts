@@ -18,8 +18,12 @@ interface SessionServiceOptions {
   onIdleTimeout: () => void;
 }
 
-/** The default of `clockOffsetMs` is correct only for a `profile` that was just received. */
-export function deriveProfileState(profile: Profile, clockOffsetMs = Date.parse(profile.serverTime) - Date.now()) {
+/** Returns server time minus device time. `profile` must have just been received. */
+export function getClockOffsetMs(profile: Profile): number {
+  return Date.parse(profile.serverTime) - Date.now();
+}
+
+export function deriveProfileState(profile: Profile, clockOffsetMs = getClockOffsetMs(profile)) {
   return { profile, clockOffsetMs, today: getToday(new Date(Date.now() + clockOffsetMs), profile.business.timeZone) };
 }
 

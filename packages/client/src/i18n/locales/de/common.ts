@@ -33,4 +33,13 @@ export const common: Translation<typeof english> = {
     exports: 'Exporte',
     settings: 'Einstellungen',
   },
+  notFound: {
+    title: 'Diese Seite gibt es nicht',
+    message: 'Der Link ist vielleicht unvollständig oder veraltet.',
+    action: 'Zur Startseite',
+  },
+  crash: {
+    title: 'Diese Ansicht konnte nicht angezeigt werden',
+    message: 'Falls Sie gerade bezahlt haben, prüfen Sie vor einem neuen Versuch Ihre Zahlungen.',
+  },
 };

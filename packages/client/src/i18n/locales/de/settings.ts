@@ -1,4 +1,84 @@
 import type { Translation } from '../../translation';
 import type { settings as english } from '../en/settings';
 
-export const settings: Translation<typeof english> = {};
+export const settings: Translation<typeof english> = {
+  roles: {
+    payer: 'Zahlungsberechtigt',
+    approver: 'Freigabeberechtigt',
+  },
+  approvalLimit: 'Zahlt bis {{amount}} ohne Freigabe',
+  preferences: 'Persönliche Einstellungen',
+  homeWidgets: 'Widgets auf der Startseite',
+  widgets: {
+    balances: 'Kontostände',
+    invoices: 'Rechnungen',
+    discounts: 'Nachlässe',
+    approvals: 'Freigaben',
+  },
+  showWidget: '{{name}} anzeigen',
+  moveUp: '{{name}} nach oben verschieben',
+  moveDown: '{{name}} nach unten verschieben',
+  widgetMoved: '{{name}} ist jetzt an Position {{position}}',
+  theme: 'Design',
+  themes: {
+    system: 'System',
+    light: 'Hell',
+    dark: 'Dunkel',
+  },
+  language: 'Sprache',
+  languages: {
+    en: 'English',
+    de: 'Deutsch',
+    fr: 'Français',
+  },
+  defaultAccount: 'Standardkonto',
+  automaticAccount: 'Automatisch',
+  automaticAccountHint: 'Das Konto in der Währung der Zahlung',
+  offlineHint: 'Gehen Sie online, um Einstellungen zu ändern.',
+  notificationsTitle: 'Benachrichtigungen',
+  notificationsIntro: 'Wir senden diese per SMS an {{phone}}.',
+  notificationsNote: 'Zu Ihrer Sicherheit erhalten Sie immer eine SMS, wenn ein neues Telefon verknüpft wird.',
+  notifications: {
+    approvalNeeded: 'Freigabe erforderlich',
+    paymentFailed: 'Zahlung fehlgeschlagen oder abgelehnt',
+    queryAnswered: 'Rückfrage beantwortet',
+    discountReminder: 'Skontofrist endet',
+  },
+  notificationHints: {
+    approvalNeeded: 'Eine Zahlung wartet auf Ihre Entscheidung',
+    paymentFailed: 'Eine Ihrer Zahlungen wurde nicht ausgeführt',
+    queryAnswered: 'Der Lieferant hat Ihnen geantwortet',
+    discountReminder: 'Einen Geschäftstag vor Ablauf',
+  },
+  security: {
+    title: 'Sicherheit',
+    summary: 'Telefone, Sitzungen, Passwort',
+    devices: 'Verknüpfte Telefone',
+    sessions: 'Desktop-Sitzungen',
+    noSessions: 'Sie sind auf keinem Computer angemeldet.',
+    thisPhone: 'Dieses Telefon',
+    lastSeen: 'Zuletzt aktiv: {{time}}',
+    device: {
+      since: 'Verknüpft: {{time}}',
+      action: 'Trennen',
+      label: '{{name}} trennen',
+      message: 'Das Telefon wird sofort abgemeldet. Zum erneuten Verknüpfen sind Ihr Passwort und ein SMS-Code nötig.',
+      done: 'Telefon getrennt',
+    },
+    session: {
+      since: 'Angemeldet: {{time}}',
+      action: 'Sitzung beenden',
+      label: 'Sitzung in {{name}} beenden',
+      message: 'Der Browser wird sofort abgemeldet. Gespeicherte Entwürfe bleiben erhalten.',
+      done: 'Sitzung beendet',
+    },
+  },
+  password: {
+    title: 'Passwort ändern',
+    intro: 'Beim Ändern des Passworts werden Ihre anderen Telefone getrennt und Ihre Desktop-Sitzungen beendet.',
+    current: 'Aktuelles Passwort',
+    wrong: 'Das ist nicht Ihr aktuelles Passwort',
+    changed: 'Passwort geändert',
+  },
+  business: 'Ihr Unternehmen',
+};

@@ -1,1 +1,42 @@
-export const auth = {} as const;
+export const auth = {
+  signIn: 'Sign in',
+  welcome: 'Welcome',
+  welcomeBack: 'Welcome back',
+  intro: 'Sign in to your business account.',
+  username: 'Username',
+  password: 'Password',
+  newPassword: 'New password',
+  usernameRequired: 'Enter your username',
+  passwordRequired: 'Enter your password',
+  passwordHint: 'At least {{min}} characters',
+  passwordTooShort: 'Use at least {{min}} characters',
+  passwordTooLong: 'Use at most {{max}} characters',
+  signInAs: 'Sign in as {{username}}',
+  useDeviceKey: 'Use PIN or biometrics',
+  scanToSignIn: 'Scan QR to sign in',
+  forgotPassword: 'New here, or forgot your password?',
+  unreachable: "Can't reach sign-in, try again",
+  rooted: {
+    title: 'This phone is rooted or jailbroken',
+    message: 'Payments, approvals, payee changes and desktop sign-in are blocked.',
+  },
+  sms: {
+    title: 'Link this phone',
+    heading: 'Enter your code',
+    sent: 'We sent a {{length}}-digit code to {{phone}}. It is valid for {{minutes}} minutes.',
+    notSent: "We couldn't send the SMS to {{phone}}. You can ask for a new code after a minute.",
+    code: 'SMS code',
+    resend: 'Send a new code',
+    resendIn: 'New code in {{time}}',
+    resent: 'New code sent',
+    startAgain: 'That took too long. Please start again.',
+  },
+  setup: {
+    title: 'Set password',
+    intro:
+      "Ask the bank for a one-time code. We then confirm it's you by SMS. Your other phones and desktop sessions are signed out.",
+    code: 'One-time code from the bank',
+    codeRequired: 'Enter the code that the bank gave you',
+    invalidCode: 'The username or one-time code is wrong, or the code has expired',
+  },
+} as const;

@@ -30,4 +30,13 @@ export const common = {
     exports: 'Exports',
     settings: 'Settings',
   },
+  notFound: {
+    title: "This page doesn't exist",
+    message: 'The link may be incomplete or out of date.',
+    action: 'Go to Home',
+  },
+  crash: {
+    title: "This screen couldn't be shown",
+    message: 'If you were making a payment, check Payments before you pay again.',
+  },
 } as const;

@@ -33,4 +33,13 @@ export const common: Translation<typeof english> = {
     exports: 'Exports',
     settings: 'Réglages',
   },
+  notFound: {
+    title: 'Cette page n’existe pas',
+    message: 'Le lien est peut-être incomplet ou périmé.',
+    action: 'Aller à l’accueil',
+  },
+  crash: {
+    title: 'Cet écran n’a pas pu être affiché',
+    message: 'Si vous étiez en train de payer, consultez Paiements avant de recommencer.',
+  },
 };

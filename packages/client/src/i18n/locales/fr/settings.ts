@@ -1,4 +1,85 @@
 import type { Translation } from '../../translation';
 import type { settings as english } from '../en/settings';
 
-export const settings: Translation<typeof english> = {};
+export const settings: Translation<typeof english> = {
+  roles: {
+    payer: 'Payeur',
+    approver: 'Valideur',
+  },
+  approvalLimit: 'Paie jusqu’à {{amount}} sans validation',
+  preferences: 'Préférences',
+  homeWidgets: 'Widgets de l’accueil',
+  widgets: {
+    balances: 'Soldes',
+    invoices: 'Factures',
+    discounts: 'Remises',
+    approvals: 'Validations',
+  },
+  showWidget: 'Afficher {{name}}',
+  moveUp: 'Monter {{name}}',
+  moveDown: 'Descendre {{name}}',
+  widgetMoved: '{{name}} est maintenant en position {{position}}',
+  theme: 'Thème',
+  themes: {
+    system: 'Système',
+    light: 'Clair',
+    dark: 'Sombre',
+  },
+  language: 'Langue',
+  languages: {
+    en: 'English',
+    de: 'Deutsch',
+    fr: 'Français',
+  },
+  defaultAccount: 'Compte par défaut',
+  automaticAccount: 'Automatique',
+  automaticAccountHint: 'Le compte dans la devise du paiement',
+  offlineHint: 'Connectez-vous à Internet pour modifier vos préférences.',
+  notificationsTitle: 'Notifications',
+  notificationsIntro: 'Nous les envoyons par SMS au {{phone}}.',
+  notificationsNote: 'Pour votre sécurité, vous recevez toujours un SMS lorsqu’un nouveau téléphone est associé.',
+  notifications: {
+    approvalNeeded: 'Validation requise',
+    paymentFailed: 'Paiement échoué ou refusé',
+    queryAnswered: 'Réponse à une réclamation',
+    discountReminder: 'Escompte bientôt expiré',
+  },
+  notificationHints: {
+    approvalNeeded: 'Un paiement attend votre décision',
+    paymentFailed: 'L’un de vos paiements n’a pas abouti',
+    queryAnswered: 'Le fournisseur vous a répondu',
+    discountReminder: 'Un jour ouvré avant l’échéance',
+  },
+  security: {
+    title: 'Sécurité',
+    summary: 'Téléphones, sessions, mot de passe',
+    devices: 'Téléphones associés',
+    sessions: 'Sessions sur ordinateur',
+    noSessions: 'Vous n’êtes connecté sur aucun ordinateur.',
+    thisPhone: 'Ce téléphone',
+    lastSeen: 'Dernière activité : {{time}}',
+    device: {
+      since: 'Associé : {{time}}',
+      action: 'Dissocier',
+      label: 'Dissocier {{name}}',
+      message:
+        'Le téléphone est déconnecté immédiatement. Pour l’associer à nouveau, il faudra votre mot de passe et un code SMS.',
+      done: 'Téléphone dissocié',
+    },
+    session: {
+      since: 'Connexion : {{time}}',
+      action: 'Fermer la session',
+      label: 'Fermer la session {{name}}',
+      message: 'Ce navigateur est déconnecté immédiatement. Les brouillons enregistrés sont conservés.',
+      done: 'Session fermée',
+    },
+  },
+  password: {
+    title: 'Changer le mot de passe',
+    intro: 'Changer de mot de passe dissocie vos autres téléphones et ferme vos sessions sur ordinateur.',
+    current: 'Mot de passe actuel',
+    wrong: 'Ce n’est pas votre mot de passe actuel',
+    changed: 'Mot de passe modifié',
+  },
+  business: 'Votre entreprise',
+};
