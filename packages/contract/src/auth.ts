@@ -125,6 +125,12 @@ export const authContract = {
     .input(v.object({ ...deviceLinkEntries, newPassword: newPasswordSchema }))
     .output(deviceLinkedSchema),
   getProfile: defineProcedure('GET', '/auth/profile', SESSION, 'Get the signed-in user').output(profileSchema),
+  findDesktopSession: defineProcedure(
+    'GET',
+    '/auth/desktop-session',
+    PUBLIC,
+    'Get the user of the session cookie, or null without a valid one',
+  ).output(v.object({ profile: v.nullable(profileSchema) })),
   recordActivity: defineProcedure('POST', '/auth/activity', SESSION, 'Restart the idle timeout; GET requests never do')
     .input(v.object({ idleSeconds: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(3600)), 0) }))
     .output(emptySchema),

@@ -154,6 +154,14 @@ describe('session cookie', () => {
     ]);
   });
 
+  test('a page load finds its session, or none, without an error', async () => {
+    expect(await browser.api.auth.findDesktopSession()).toEqual({ profile: null });
+    const { api } = await signInOnDesktop(server, phone);
+    expect((await api.auth.findDesktopSession()).profile.user.id).toBe(phone.user.id);
+    server.clock.advanceSeconds(300);
+    expect(await api.auth.findDesktopSession()).toEqual({ profile: null });
+  });
+
   test('it is not a bearer token, and a bearer token is not a cookie', async () => {
     const { setCookies } = await signInOnDesktop(server, phone);
     const [, cookieValue] = /=([^;]+)/.exec(setCookies.get('bank_session'));

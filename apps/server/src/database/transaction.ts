@@ -1,11 +1,13 @@
 import type { Database, Transaction } from './schema';
 
+function isTransaction(database: Database): database is Transaction {
+  return database.isTransaction;
+}
+
 /** Joins `database` if it is a transaction, and otherwise opens one. */
 export function runInTransaction<Result>(
   database: Database,
   runStatements: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return database.isTransaction
-    ? runStatements(database as Transaction)
-    : database.transaction().execute(runStatements);
+  return isTransaction(database) ? runStatements(database) : database.transaction().execute(runStatements);
 }

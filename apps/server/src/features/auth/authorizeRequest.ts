@@ -1,4 +1,4 @@
-import type { AccessPolicy } from '@bank/contract';
+import { SESSION, type AccessPolicy } from '@bank/contract';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
@@ -67,6 +67,14 @@ async function authorizeSession(
   if (policy.publishesChange && hasElapsed(ACTIVITY_WRITE_INTERVAL_SECONDS, row.lastActiveAt, now))
     await recordActivity(database, session, now);
   return session;
+}
+
+/** For a public procedure that also serves signed-in users. */
+export function findSession(dependencies: Dependencies, request: FastifyRequest): Promise<Session | null> {
+  return authorizeSession(dependencies, request, SESSION).catch((error: unknown) => {
+    if (error instanceof ApiError) return null;
+    throw error;
+  });
 }
 
 async function authorizeApiKey(

@@ -1,7 +1,8 @@
 import type { Profile } from '@bank/contract';
 import type { Database } from '../../database/schema';
+import type { Session } from '../../scope';
 import { getBusiness } from '../businesses/directory';
-import { maskPhone, toApprovalLimit, type UserRecord } from './userRecords';
+import { getUserRecord, maskPhone, toApprovalLimit, type UserRecord } from './userRecords';
 
 export async function buildProfile(database: Database, user: UserRecord, now: Date): Promise<Profile> {
   const { id, name, timeZone } = await getBusiness(database, user.businessId);
@@ -17,4 +18,8 @@ export async function buildProfile(database: Database, user: UserRecord, now: Da
     business: { id, name, timeZone },
     serverTime: now.toISOString(),
   };
+}
+
+export async function getProfile(database: Database, { businessId, user, now }: Session): Promise<Profile> {
+  return buildProfile(database, await getUserRecord(database, businessId, user.id), now);
 }

@@ -1,10 +1,11 @@
 import { baseApi, sessionApi } from '../../http/api';
+import { findSession } from './authorizeRequest';
 import { changePassword } from './changePassword';
 import { getCookieOptions, getSessionCookieName } from './cookies';
 import { revokeDevice } from './devices';
 import { linkDevice } from './linkDevice';
 import { completePasswordSetup, startPasswordSetup } from './passwordSetup';
-import { buildProfile } from './profile';
+import { getProfile } from './profile';
 import { getClientAddress } from './rateLimits';
 import { refreshTokens } from './refreshTokens';
 import { getSecurityOverview } from './securityOverview';
@@ -13,7 +14,6 @@ import { createNonce, signInWithDeviceKey } from './signInWithDeviceKey';
 import { signInWithPassword } from './signInWithPassword';
 import { resendSmsCode } from './smsChallenges';
 import { addSeconds } from './time';
-import { getUserRecord } from './userRecords';
 
 export const authRoutes = {
   signIn: baseApi.auth.signIn.handler(({ input, context: { dependencies, request } }) =>
@@ -40,9 +40,12 @@ export const authRoutes = {
   completePasswordSetup: baseApi.auth.completePasswordSetup.handler(({ input, context: { dependencies, request } }) =>
     completePasswordSetup(dependencies, input, getClientAddress(request)),
   ),
-  getProfile: sessionApi.auth.getProfile.handler(async ({ context: { dependencies, session } }) => {
-    const user = await getUserRecord(dependencies.database, session.businessId, session.user.id);
-    return buildProfile(dependencies.database, user, session.now);
+  getProfile: sessionApi.auth.getProfile.handler(({ context: { dependencies, session } }) =>
+    getProfile(dependencies.database, session),
+  ),
+  findDesktopSession: baseApi.auth.findDesktopSession.handler(async ({ context: { dependencies, request } }) => {
+    const session = await findSession(dependencies, request);
+    return { profile: session && !session.device ? await getProfile(dependencies.database, session) : null };
   }),
   recordActivity: sessionApi.auth.recordActivity.handler(async ({ input, context: { dependencies, session } }) => {
     await recordActivity(dependencies.database, session, addSeconds(session.now, -input.idleSeconds));

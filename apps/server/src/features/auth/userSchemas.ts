@@ -4,18 +4,22 @@ import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-j
 import * as v from 'valibot';
 import { APPROVAL_LIMIT_CURRENCY } from './userRecords';
 
-/** Outputs E.164. A number without a country code is read as one of `country`. */
-function createPhoneSchema(country: string) {
+/** Returns E.164, or "" for an invalid number. A number without a country code is read as one of `country`. */
+function normalizePhone(text: string, country: string): string {
   const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  // Address books copy a number with invisible direction marks around it.
+  const phone = parsePhoneNumberFromString(text.replace(/\p{Cf}/gu, ''), { defaultCountry, extract: false });
+  return phone?.isValid() && !phone.ext ? phone.number : '';
+}
+
+function createPhoneSchema(country: string) {
   return v.pipe(
     createTextSchema(1, 50),
-    v.rawTransform(({ dataset: { value }, addIssue, NEVER }): string => {
-      // Address books copy a number with invisible direction marks around it.
-      const phone = parsePhoneNumberFromString(value.replace(/\p{Cf}/gu, ''), { defaultCountry, extract: false });
-      if (phone?.isValid() && !phone.ext) return phone.number;
-      addIssue({ message: `Invalid phone number: Expected a number such as +49 171 3920012 but received "${value}"` });
-      return NEVER;
-    }),
+    v.check(
+      (text) => normalizePhone(text, country) !== '',
+      ({ received }) => `Invalid phone number: Expected a number such as +49 171 3920012 but received ${received}`,
+    ),
+    v.transform((text) => normalizePhone(text, country)),
   );
 }
 

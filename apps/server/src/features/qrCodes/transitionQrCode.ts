@@ -1,7 +1,7 @@
 import { parseQrPayload } from '@bank/domain';
 import type { Selectable, Updateable } from 'kysely';
 import { ApiError } from '../../apiError';
-import type { Database, Schema, Transaction } from '../../database/schema';
+import type { Schema, Transaction } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';
 import type { Session } from '../../scope';
 import { limitFailures } from '../auth/rateLimits';
