@@ -10,6 +10,7 @@ import type { Dependencies } from './dependencies';
 import { getSessionCookieName } from './features/auth/cookies';
 import { registerProcessorCallback } from './features/bankFeed/processorCallback';
 import { registerBodyParsers } from './http/bodyParsers';
+import { registerConnectionDrain } from './http/connectionDrain';
 import { registerDesktopAssets } from './http/desktopAssets';
 import { handleError } from './http/errorHandler';
 import { registerHealthRoutes } from './http/health';
@@ -57,6 +58,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const dependencies: Dependencies = { payeeVerifier: null, ...options, database, changes, logger };
   let worker: Runner | undefined;
 
+  registerConnectionDrain(fastify);
   registerSecurityHeaders(fastify, config.publicUrl);
   await fastify.register(cookie);
   if (config.corsOrigins.length > 0) {
