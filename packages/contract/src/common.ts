@@ -31,6 +31,15 @@ export function createTextSchema(minLength: number, maxLength: number) {
   return v.pipe(createStringSchema(maxLength), v.trim(), v.minLength(minLength));
 }
 
+/** Stops at the first invalid item, so that a long invalid list is refused quickly. */
+export function createListSchema<ItemSchema extends v.GenericSchema>(
+  itemSchema: ItemSchema,
+  minLength: number,
+  maxLength: number,
+) {
+  return v.pipe(v.config(v.array(itemSchema), { abortEarly: true }), v.minLength(minLength), v.maxLength(maxLength));
+}
+
 export const moneyInputSchema = v.object({
   minorUnits: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(MAX_MINOR_UNITS)),
   currency: currencySchema,

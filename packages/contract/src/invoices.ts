@@ -1,6 +1,14 @@
 import { COLLECTION_METHODS, INVOICE_STATUSES, INVOICE_TABS, MAX_INVOICES_PER_RUN } from '@bank/domain';
 import * as v from 'valibot';
-import { createPageSchema, createTextSchema, cursorSchema, destinationSchema, idSchema, moneySchema } from './common';
+import {
+  createListSchema,
+  createPageSchema,
+  createTextSchema,
+  cursorSchema,
+  destinationSchema,
+  idSchema,
+  moneySchema,
+} from './common';
 import { defineProcedure, SESSION, TRUSTED_PHONE_WRITE } from './procedure';
 
 /** A `PayableInvoice`: `calculateAmountDue` and `findInvoiceBlock` accept it. */
@@ -132,6 +140,6 @@ export const invoicesContract = {
     SESSION,
     'Get the current figures of selected invoices; unknown ids are omitted',
   )
-    .input(v.object({ invoiceIds: v.pipe(v.array(idSchema), v.maxLength(MAX_INVOICES_PER_RUN)) }))
+    .input(v.object({ invoiceIds: createListSchema(idSchema, 0, MAX_INVOICES_PER_RUN) }))
     .output(v.array(invoiceSummarySchema)),
 };

@@ -7,6 +7,7 @@ import {
 } from '@bank/domain';
 import * as v from 'valibot';
 import {
+  createListSchema,
   createTextSchema,
   dateSchema,
   destinationSchema,
@@ -21,10 +22,10 @@ export const instructionSchema = v.variant('kind', [
     kind: v.picklist(['invoices', 'run']),
     sourceAccountId: idSchema,
     executionDate: dateSchema,
-    items: v.pipe(
-      v.array(v.object({ invoiceId: idSchema, amount: v.nullish(moneyInputSchema, null) })),
-      v.minLength(1),
-      v.maxLength(MAX_INVOICES_PER_RUN),
+    items: createListSchema(
+      v.object({ invoiceId: idSchema, amount: v.nullish(moneyInputSchema, null) }),
+      1,
+      MAX_INVOICES_PER_RUN,
     ),
   }),
   v.object({

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { idSchema } from './common';
+import { createListSchema, idSchema } from './common';
 import { defineProcedure, SESSION, SESSION_WRITE } from './procedure';
 
 export const LANGUAGES = ['en', 'de', 'fr'] as const;
@@ -14,14 +14,15 @@ export type WidgetKey = (typeof WIDGET_KEYS)[number];
 
 export const preferencesSchema = v.object({
   widgets: v.pipe(
-    v.array(
+    createListSchema(
       v.object({
         key: v.picklist(WIDGET_KEYS),
         visible: v.boolean(),
         order: v.pipe(v.number(), v.integer(), v.minValue(0), v.maxValue(100)),
       }),
+      WIDGET_KEYS.length,
+      WIDGET_KEYS.length,
     ),
-    v.length(WIDGET_KEYS.length),
     v.check(
       (widgets) => new Set(widgets.map(({ key }) => key)).size === widgets.length,
       'Invalid widgets: Expected each key once',

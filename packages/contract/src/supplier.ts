@@ -1,6 +1,14 @@
 import { COLLECTION_METHODS, QUERY_STATUSES } from '@bank/domain';
 import * as v from 'valibot';
-import { createPageSchema, createTextSchema, cursorSchema, dateSchema, idSchema, moneySchema } from './common';
+import {
+  createListSchema,
+  createPageSchema,
+  createTextSchema,
+  cursorSchema,
+  dateSchema,
+  idSchema,
+  moneySchema,
+} from './common';
 import { batchResultSchema, createBatchSchema, currencyTextSchema, decimalSchema } from './integrationSchemas';
 import { invoiceQuerySchema, replyEntries } from './invoiceQueries';
 import { defineProcedure, type AccessPolicy } from './procedure';
@@ -47,17 +55,18 @@ export const invoiceRecordSchema = v.object({
   earlyPayDiscountPct: v.nullish(decimalSchema, null),
   earlyPayUntil: v.nullish(dateSchema, null),
   discountTiers: v.nullish(
-    v.pipe(
-      v.array(v.object({ percent: decimalSchema, until: dateSchema, baseAmount: v.nullish(decimalSchema, null) })),
-      v.maxLength(50),
+    createListSchema(
+      v.object({ percent: decimalSchema, until: dateSchema, baseAmount: v.nullish(decimalSchema, null) }),
+      0,
+      50,
     ),
     [],
   ),
   paymentTermsText: v.nullish(createTextSchema(0, 20_000), null),
   collectionMethod: v.nullish(v.picklist(COLLECTION_METHODS), null),
   /** Accounts that the invoice names. They are compared with the recorded ones and never paid. */
-  statedAccounts: v.nullish(v.pipe(v.array(createTextSchema(1, 100)), v.maxLength(50)), []),
-  lines: v.nullish(v.pipe(v.array(lineRecordSchema), v.maxLength(MAX_INVOICE_LINES)), []),
+  statedAccounts: v.nullish(createListSchema(createTextSchema(1, 100), 0, 50), []),
+  lines: v.nullish(createListSchema(lineRecordSchema, 0, MAX_INVOICE_LINES), []),
 });
 export type InvoiceRecordInput = v.InferInput<typeof invoiceRecordSchema>;
 export type InvoiceRecord = v.InferOutput<typeof invoiceRecordSchema>;
@@ -103,7 +112,7 @@ export const supplierContract = {
     SUPPLIER_WRITE,
     'Import UBL, CII and Factur-X documents from multipart fields named "files"',
   )
-    .input(v.object({ files: v.union([v.file(), v.pipe(v.array(v.file()), v.maxLength(MAX_DOCUMENTS_PER_REQUEST))]) }))
+    .input(v.object({ files: v.union([v.file(), createListSchema(v.file(), 0, MAX_DOCUMENTS_PER_REQUEST)]) }))
     .output(batchResultSchema),
   applyEvents: defineProcedure(
     'POST',

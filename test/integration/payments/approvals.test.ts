@@ -1,5 +1,5 @@
 import { createMoney } from '@bank/domain';
-import { deactivateUser } from '@bank/server/features/auth/users';
+import { deactivateUser, updateUser } from '@bank/server/features/auth/users';
 import { describe, expect, test } from 'vitest';
 import { createEuros, createSignedInFirm } from '../../factories/firm';
 import { buildDiscountTerms, issueInvoice, issueInvoices } from '../../factories/invoices';
@@ -84,6 +84,15 @@ test('the creator, a payer and a signature over another amount cannot approve', 
   const [terms] = (await approvals.getApproval({ orderId })).quote.payments;
   const signature = signPayments(approverPhone, 'approve', [{ ...terms, amount: createEuros(600) }]);
   await expect(approvals.approveOrder({ orderId, ...signature })).rejects.toMatchObject({ code: 'TERMS_CHANGED' });
+});
+
+test('a user without a role cannot cancel', async () => {
+  const { firm, approverPhone, submitTransfer } = await createFirmWithApprover();
+  const { orderId } = await submitTransfer(100);
+  await updateUser(server.database, firm.getScope(), firm.approver.id, { roles: [] });
+  await expect(approverPhone.api.payments.cancelPayment({ paymentId: orderId })).rejects.toMatchObject({
+    code: 'ROLE_REQUIRED',
+  });
 });
 
 test('without another approver, Review says so and submission is refused', async () => {

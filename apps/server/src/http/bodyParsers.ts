@@ -8,7 +8,9 @@ function exceedsDepth(value: unknown, remainingDepth: number): boolean {
   return remainingDepth === 0 || Object.values(value).some((member) => exceedsDepth(member, remainingDepth - 1));
 }
 
-export function assertBodyDepth(body: unknown): void {
+export function assertBodyShape(body: unknown): void {
+  if (body !== undefined && (typeof body !== 'object' || Array.isArray(body)))
+    throw new ApiError('BAD_REQUEST', 'request body is not a JSON object');
   if (exceedsDepth(body, MAX_JSON_DEPTH))
     throw new ApiError('BAD_REQUEST', `request body is nested deeper than ${MAX_JSON_DEPTH} levels`);
 }

@@ -4,7 +4,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { authorizeRequest } from '../features/auth/authorizeRequest';
 import type { Principal, RequestContext } from './api';
-import { assertBodyDepth } from './bodyParsers';
+import { assertBodyShape } from './bodyParsers';
 import { router } from './router';
 
 const MEBIBYTE = 1024 * 1024;
@@ -36,7 +36,7 @@ function registerProcedure(
       principals.set(request, await authorizeRequest(dependencies, request, policy));
     },
     async handler(request, reply) {
-      assertBodyDepth(request.body);
+      assertBodyShape(request.body);
       const principal = principals.get(request) ?? { kind: 'anonymous' };
       const context: RequestContext = { dependencies, principal, request, reply };
       const input = { ...(method === 'GET' ? request.query : request.body), ...request.params };

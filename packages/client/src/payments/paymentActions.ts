@@ -1,5 +1,5 @@
 import type { PaymentDetail, Profile } from '@bank/contract';
-import { canDecidePayment } from '@bank/domain';
+import { canCancelPayments, canDecidePayment } from '@bank/domain';
 
 /** Returns what `user` can do with `payment`, apart from the limits of the device and the connection. */
 export function getPaymentActions(
@@ -11,7 +11,7 @@ export function getPaymentActions(
     canEditDraft: canCreate && status === 'draft' && createdBy.id === user.id,
     canStartAgain: canCreate && status !== 'draft',
     canDecide: status === 'pending_approval' && canDecidePayment(user, createdBy.id),
-    canCancel: isCancellable,
+    canCancel: isCancellable && canCancelPayments(user),
     hasRemittanceAdvice: status === 'submitted' || status === 'executed',
   };
 }

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { addBusinessDays } from '../calendar/businessDays';
 import { roundToMoney, toDecimal, type Money } from '../money/money';
-import referenceRates from './referenceRates.json';
+import referenceRates from './referenceRates.json' with { type: 'json' };
 
 /** `rate` is an exact decimal: units of `currency` per EUR. */
 export interface ExchangeRate {

@@ -19,6 +19,11 @@ export function canDecidePayment(user: { id: string; roles: readonly UserRole[] 
   return user.roles.includes('approver') && user.id !== creatorId;
 }
 
+/** A user without a role can only read. */
+export function canCancelPayments(user: { roles: readonly UserRole[] }): boolean {
+  return user.roles.length > 0;
+}
+
 export function hasSufficientFunds(available: Money, debit: Money): boolean {
   return subtractMoney(available, debit).minorUnits >= 0;
 }

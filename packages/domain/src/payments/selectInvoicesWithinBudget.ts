@@ -50,6 +50,17 @@ function calculateUpperBound(sortedItems: readonly Item[], capacity: number): nu
   return profit;
 }
 
+/** Of the items with one rounded profit, no subset needs more than the cheapest `maxItemCount`. */
+function dropRedundantItems(cheapestFirst: readonly Item[], profitUnit: number, maxItemCount: number): Item[] {
+  const counts = new Map<number, number>();
+  return cheapestFirst.filter(({ profit }) => {
+    const level = Math.floor(profit / profitUnit);
+    const count = (counts.get(level) ?? 0) + 1;
+    counts.set(level, count);
+    return count <= maxItemCount;
+  });
+}
+
 /** Returns the cheapest subset for each total profit, with profits rounded down to multiples of `profitUnit`. */
 function enumerateSubsets(items: readonly Item[], capacity: number, profitUnit: number, maxProfit: number): Subset[] {
   const levelCount = Math.floor(maxProfit / profitUnit) + 1;
@@ -102,13 +113,12 @@ export function selectInvoicesWithinBudget(candidates: BudgetCandidate[], budget
     const lowerBound = items.reduce((maximum, { profit }) => Math.max(maximum, profit), best.profit);
     const threshold = lowerBound * ERROR_BOUND;
     const smallItems = items.filter(({ profit }) => profit <= threshold);
-    const largeItems = items.filter(({ profit }) => profit > threshold);
-    const cheapestFirst = largeItems
-      .map((item) => ({ ...item, profit: 1 }))
-      .sort((left, right) => left.cost - right.cost);
-    const maxLargeItemCount = fillGreedily({ cost: 0, profit: 0 }, cheapestFirst, capacity).profit;
+    const largeItems = items.filter(({ profit }) => profit > threshold).sort((left, right) => left.cost - right.cost);
+    const unitProfitItems = largeItems.map((item) => ({ ...item, profit: 1 }));
+    const maxLargeItemCount = fillGreedily({ cost: 0, profit: 0 }, unitProfitItems, capacity).profit;
     const profitUnit = Math.max(1, Math.floor(threshold / Math.max(1, maxLargeItemCount)));
-    for (const subset of enumerateSubsets(largeItems, capacity, profitUnit, upperBound)) {
+    const usefulItems = dropRedundantItems(largeItems, profitUnit, maxLargeItemCount);
+    for (const subset of enumerateSubsets(usefulItems, capacity, profitUnit, upperBound)) {
       if (subset.profit + calculateUpperBound(smallItems, capacity - subset.cost) <= best.profit) continue;
       const filledSubset = fillGreedily(subset, smallItems, capacity);
       if (filledSubset.profit > best.profit) best = filledSubset;

@@ -1,3 +1,4 @@
+import { canCancelPayments } from '@bank/domain';
 import { ApiError } from '../../apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
@@ -11,6 +12,7 @@ export async function cancelPayment(
   session: Session,
   { paymentId, scope }: { paymentId: string; scope: 'payment' | 'order' },
 ): Promise<void> {
+  if (!canCancelPayments(session.user)) throw new ApiError('ROLE_REQUIRED', 'role "payer" or "approver" is required');
   async function cancelLockedPayments(
     context: PaymentContext,
     _firstPayment: PaymentRow,
