@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import Cursor from 'pg-cursor';
@@ -25,14 +26,25 @@ export function createPool(connectionString: string, poolSize: number, onError: 
   return pool;
 }
 
+/** `Cursor.close` waits for a reply from the server, so by itself it never settles on a lost connection. */
+function openCursor(client: pg.PoolClient, cursor: Cursor) {
+  const closeController = new AbortController();
+  const disconnection = once(client, 'end', { signal: closeController.signal }).catch(() => undefined);
+  client.query(cursor);
+  return {
+    read: (rowCount: number) => cursor.read(rowCount),
+    close: () => Promise.race([cursor.close(), disconnection]).finally(() => closeController.abort()),
+  };
+}
+
 /** Kysely has no option for named statements, so the name is attached here by SQL text. */
 function adaptClient(client: pg.PoolClient): PostgresPoolClient {
   client.setTypeParser(pg.types.builtins.INT8, parseBigint);
   client.setTypeParser(pg.types.builtins.DATE, String);
-  function runQuery(statement: string | pg.Submittable, values?: unknown[]) {
+  function runQuery(statement: string | Cursor, values?: unknown[]) {
     return typeof statement === 'string'
       ? client.query({ name: findStatementName(statement), text: statement, values })
-      : client.query(statement);
+      : openCursor(client, statement);
   }
   return {
     query: runQuery as unknown as PostgresPoolClient['query'],

@@ -8,21 +8,30 @@ export interface RateRow {
   cells: { currency: string; rate: string }[];
 }
 
-const HEADER_PATTERN = /^\ufeff? *"?Date"? *([,;\t])/im;
+interface CsvRecord {
+  fields: string[];
+  lineNumber: number;
+}
 
-function parseRecords(text: string, delimiter: string): { fields: string[]; lineNumber: number }[] {
-  const records: { fields: string[]; lineNumber: number }[] = [];
+/** The delimiter before or after the column name "Date". */
+const DELIMITER_PATTERN = /[,;\t](?=[ "]{0,3}Date\b)|(?<=\bDate[ "]{0,3})[,;\t]/i;
+
+function isDateHeader(field: string): boolean {
+  return field.toLowerCase() === 'date';
+}
+
+function parseRecords(text: string, delimiter: string): CsvRecord[] {
+  const records: CsvRecord[] = [];
   try {
     parse(text, {
       delimiter,
       bom: true,
       trim: true,
       relax_column_count: true,
+      skip_records_with_empty_values: true,
       record_delimiter: ['\r\n', '\n', '\r'],
       on_record(fields, { lines }) {
-        // The ECB ends each line with a delimiter.
-        while (fields.at(-1) === '') fields.pop();
-        if (fields.length > 0) records.push({ fields, lineNumber: lines });
+        records.push({ fields: fields.map((field) => field.normalize('NFKC').trim()), lineNumber: lines });
         return null;
       },
     });
@@ -32,26 +41,27 @@ function parseRecords(text: string, delimiter: string): { fields: string[]; line
   return records;
 }
 
-/** Reads the CSV of the ECB, also after a spreadsheet has saved it with semicolons and decimal commas. */
+/** Reads the CSV of the ECB, also after a spreadsheet has saved it. Columns not named by three letters are ignored. */
 export function readCsvRows(text: string): RateRow[] {
-  const delimiter = HEADER_PATTERN.exec(text)?.[1];
-  if (delimiter === undefined) throw new FormatError('file is neither XML nor CSV with a header row "Date,USD,…"');
-  const records = parseRecords(text, delimiter);
-  const headerIndex = records.findIndex(({ fields }) => fields[0]?.toLowerCase() === 'date');
-  const currencies = records[headerIndex]?.fields.slice(1).map((field) => field.toUpperCase()) ?? [];
-  return records.slice(headerIndex + 1).map(({ fields: [date = '', ...rates], lineNumber }) => {
-    // Another field count means that values have shifted to the wrong currencies, or that the file is truncated.
-    if (rates.length !== currencies.length) {
-      throw new FormatError(
-        `line ${lineNumber} has ${rates.length} rates but the header has ${currencies.length} currencies`,
-      );
+  const delimiter = DELIMITER_PATTERN.exec(text)?.[0];
+  const records = delimiter === undefined ? [] : parseRecords(text, delimiter);
+  const headerIndex = records.findIndex(({ fields }) => fields.some(isDateHeader));
+  const header = records[headerIndex]?.fields;
+  if (!header) throw new FormatError('file is neither XML nor CSV with a header row "Date,USD,…"');
+  const dateIndex = header.findIndex(isDateHeader);
+  const columns = header.flatMap((name, index) =>
+    /^[a-z]{3}$/i.test(name) ? { currency: name.toUpperCase(), index } : [],
+  );
+
+  return records.slice(headerIndex + 1).map(({ fields, lineNumber }) => {
+    // The row is truncated, or its values have shifted to the wrong currencies.
+    if (columns.some(({ index }) => index >= fields.length) || fields.some((field, index) => field && !header[index])) {
+      throw new FormatError(`the ${fields.length} fields at line ${lineNumber} do not match the columns of the header`);
     }
+    const cells = columns.map(({ currency, index }) => ({ currency, rate: fields[index] ?? '' }));
     // With any point in the row, a comma may be a thousands separator and is left to fail validation.
-    const hasDecimalComma = !rates.some((rate) => rate.includes('.'));
-    const cells = currencies.map((currency, index) => {
-      const rate = rates[index] ?? '';
-      return { currency, rate: hasDecimalComma ? rate.replace(',', '.') : rate };
-    });
-    return { lineNumber, date, cells };
+    if (!cells.some(({ rate }) => rate.includes('.')))
+      for (const cell of cells) cell.rate = cell.rate.replace(',', '.');
+    return { lineNumber, date: fields[dateIndex] ?? '', cells };
   });
 }

@@ -11,6 +11,7 @@ test.each([
     'history CSV in any order',
     'Date,USD,CYP,JPY,\n2027-01-04,1.05,0.5,170,\n2027-01-05,1.061,N/A,171,\n2026-12-31,1,N/A,1,\n',
   ],
+  ['CSV with moved and added columns', 'Remarks," USD",JPY,Date\nchecked,1.061E+00," 171",05.01.2027'],
   ['CSV from a spreadsheet', '\ufeffRates;;\r\n\r\n"Date";"USD";"JPY"\r\n2027-01-05;1,061;171\r\n;;\r\n'],
   [
     'history XML',
@@ -37,7 +38,8 @@ test.each([
   ['Date,EUR\n2027-01-05,2', /"EUR"/],
   ['Date,USD,KRW\n2027-01-05,1.06,"1,406"', /KRW at line 2.*"1,406"/],
   ['Date;USD;KRW\n2027-01-05;1,06;1.406', /at line 2/],
-  ['Date,USD,JPY\n2027-01-05,1,06,171', /line 2 has 3 rates but the header has 2/],
+  ['Date,USD,JPY\n2027-01-05,1,06,171', /4 fields at line 2/],
+  ['Date,USD,JPY\n2027-01-05,1.06', /2 fields at line 2/],
   ['Date,USD\n2027-01-05,1.06\n2027-01-05,1.07', /USD has two rates for 2027-01-05/],
 ])('refuses %j', (text, message) => {
   expect(() => parseRecords(text)).toThrow(message);

@@ -6,6 +6,9 @@ import { findElements } from '../../xml/findElements';
 import { parseXml } from '../../xml/parseXml';
 import { readCsvRows, type RateRow } from './ecbCsv';
 
+// The daily CSV uses the first form; spreadsheets write the others. 01/02/2027 is ambiguous and not among them.
+const DATE_FORMATS = ['d MMMM yyyy', 'd MMM yyyy', 'd-MMM-yy', 'd.M.yyyy', 'yyyy/M/d'];
+
 function readXmlRows(content: Buffer): RateRow[] {
   return findElements(parseXml(content), 'Cube/Cube').map((cube) => ({
     lineNumber: cube.lineNumber,
@@ -16,8 +19,10 @@ function readXmlRows(content: Buffer): RateRow[] {
 
 function parseDate({ date, lineNumber }: RateRow): string {
   if (isIsoDate(date)) return date;
-  const dateTime = DateTime.fromFormat(date, 'd MMMM yyyy', { locale: 'en', zone: 'utc' });
-  if (dateTime.isValid) return toIsoDate(dateTime);
+  for (const format of DATE_FORMATS) {
+    const dateTime = DateTime.fromFormat(date, format, { locale: 'en-US', zone: 'utc' });
+    if (dateTime.isValid) return toIsoDate(dateTime);
+  }
   throw new FormatError(
     `date at line ${lineNumber}: expected a form such as 2026-12-31 or 31 December 2026 but received ${quoteValue(date)}`,
   );
@@ -27,7 +32,7 @@ function parseRate({ currency, rate }: RateRow['cells'][number], lineNumber: num
   if (!/^[A-Z]{3}$/.test(currency) || currency === BASE_CURRENCY) {
     throw new FormatError(`currency: expected an ISO 4217 code other than EUR but received ${quoteValue(currency)}`);
   }
-  if (!/^\d{1,9}(\.\d{1,9})?$/.test(rate) || new Big(rate).eq(0)) {
+  if (!/^\d{1,9}(\.\d{1,15})?(e[+-]?0?\d)?$/i.test(rate) || new Big(rate).eq(0)) {
     throw new FormatError(
       `${currency} at line ${lineNumber}: expected a positive decimal such as 1.0585 but received ${quoteValue(rate)}`,
     );

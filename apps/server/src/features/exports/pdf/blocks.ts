@@ -12,7 +12,7 @@ export function createText(text: string | null | undefined, style = STYLES.body)
   return { text: text ?? '', style };
 }
 
-export function drawParagraph(writer: PdfWriter, text: string, style: TextStyle = STYLES.body): void {
+export function drawParagraph(writer: PdfWriter, text: string, style = STYLES.body): void {
   for (const line of writer.wrapTexts([{ text, style }], PAGE)) {
     writer.ensureSpace(style.lineHeight);
     writer.drawLine(line, PAGE);

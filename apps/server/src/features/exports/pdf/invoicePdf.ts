@@ -1,5 +1,13 @@
 import type { InvoiceDetail } from '@bank/contract';
-import { calculateTierDiscount, compareDecimals, negateMoney, subtractMoney, sumMoney, type Money } from '@bank/domain';
+import {
+  calculateTierDiscount,
+  compareDecimals,
+  getUnitSymbol,
+  negateMoney,
+  subtractMoney,
+  sumMoney,
+  type Money,
+} from '@bank/domain';
 import type { Business } from '../../businesses/directory';
 import type { ExportLocale } from '../exportLocale';
 import {
@@ -15,12 +23,10 @@ import { describeBusiness, describeDestination } from './parties';
 import { PdfWriter } from './pdfWriter';
 import { drawTable } from './table';
 import { STYLES } from './theme';
-import { createUnitFormat } from './units';
 
 function drawLines(writer: PdfWriter, invoice: InvoiceDetail, locale: ExportLocale): AsyncGenerator<Buffer> {
   const { texts, formatDecimal, formatMoney } = locale;
   const formatPrice = locale.createPriceFormat(invoice.gross.currency);
-  const formatUnit = createUnitFormat(texts);
   const columns = [
     { header: '#', width: 6 * String(invoice.lines.length).length },
     { header: texts.description },
@@ -35,7 +41,7 @@ function drawLines(writer: PdfWriter, invoice: InvoiceDetail, locale: ExportLoca
     return [
       [createText(String(index + 1), STYLES.caption)],
       [createText(line.description), createText([line.sku, discountText].filter(Boolean).join(' · '), STYLES.caption)],
-      [createText(`${formatDecimal(line.qty)} ${formatUnit(line.unit ?? '')}`)],
+      [createText(`${formatDecimal(line.qty)} ${getUnitSymbol(line.unit ?? '')}`)],
       [
         createText(unitPrice && formatPrice(unitPrice)),
         createText(hasBaseQuantity ? texts.formatBaseQuantity(formatDecimal(baseQuantity)) : null, STYLES.caption),

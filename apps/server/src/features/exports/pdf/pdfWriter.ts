@@ -90,7 +90,7 @@ export class PdfWriter {
     if (this.document.bufferedPageRange().count < MAX_BUFFERED_PAGES) return;
     this.drawFooters(null);
     this.document.flushPages();
-    for (let chunk = this.document.read(); Buffer.isBuffer(chunk); chunk = this.document.read()) yield chunk;
+    for (let chunk: unknown = this.document.read(); Buffer.isBuffer(chunk); chunk = this.document.read()) yield chunk;
   }
 
   async *finishDocument(): AsyncGenerator<Buffer> {

@@ -107,5 +107,4 @@ export const de: ExportTexts = {
     transfer: 'Überweisung',
     charge: 'Bankentgelt',
   },
-  units: { piece: 'Stk.', day: 'Tg.', week: 'Wo.', month: 'Mon.', year: 'J.' },
 };

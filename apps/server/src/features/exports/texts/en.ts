@@ -105,7 +105,6 @@ export const en = {
     transfer: 'Transfer',
     charge: 'Bank charge',
   },
-  units: { piece: 'pc', day: 'd', week: 'wk', month: 'mo', year: 'yr' },
 };
 
 export type ExportTexts = typeof en;

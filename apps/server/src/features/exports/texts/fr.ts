@@ -107,5 +107,4 @@ export const fr: ExportTexts = {
     transfer: 'Virement',
     charge: 'Frais bancaires',
   },
-  units: { piece: 'pce', day: 'j', week: 'sem.', month: 'mois', year: 'an' },
 };
