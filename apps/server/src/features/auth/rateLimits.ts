@@ -5,7 +5,7 @@ import type { Database } from '../../database/schema';
 import { countSecondsUntil } from './time';
 
 // A whole office shares one address, so the limits per address are high.
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   failedSignInsPerAddress: { maxCount: 500, windowSeconds: 900 },
   unconfirmedSmsCodesPerUser: { maxCount: 10, windowSeconds: 3600 },
   noncesPerDevice: { maxCount: 60, windowSeconds: 60 },
