@@ -3,6 +3,7 @@ import { DateTime, IANAZone } from 'luxon';
 // Dates are ISO 8601 strings (YYYY-MM-DD), which compare correctly with < and >.
 
 const ISO_DATE_FORMAT = 'yyyy-MM-dd';
+const MIN_DAYS_PER_MONTH = 28;
 const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Returns `date` as midnight UTC, for calendar arithmetic and formatting that no device time zone can shift. */
@@ -16,7 +17,8 @@ export function toIsoDate(dateTime: DateTime): string {
 
 /** Accepts existing dates in the years 1900 to 2999. */
 export function isIsoDate(text: string): boolean {
-  return /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && toCalendarDate(text).isValid;
+  const hasIsoForm = /^(19|2\d)\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text);
+  return hasIsoForm && (Number(text.slice(8)) <= MIN_DAYS_PER_MONTH || toCalendarDate(text).isValid);
 }
 
 export function isTimeZone(name: string): boolean {

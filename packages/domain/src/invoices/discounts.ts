@@ -1,14 +1,6 @@
 import Big from 'big.js';
 import { addDays } from '../calendar/dates';
-import {
-  clampToZero,
-  createMoney,
-  getMinimumMoney,
-  roundToMoney,
-  subtractMoney,
-  toDecimal,
-  type Money,
-} from '../money/money';
+import { clampToZero, createMoney, getMinimumMoney, subtractMoney, type Money } from '../money/money';
 
 export const DISCOUNT_TYPES = ['line', 'early_payment', 'volume'] as const;
 export type DiscountType = (typeof DISCOUNT_TYPES)[number];
@@ -34,7 +26,8 @@ export interface AmountDue {
 
 /** Returns the amount after the discount, rounded half up. */
 export function applyDiscount(amount: Money, discountPercent: string): Money {
-  return roundToMoney(toDecimal(amount).times(new Big(100).minus(discountPercent)).times('0.01'), amount.currency);
+  const minorUnits = new Big(100).minus(discountPercent).times(`${amount.minorUnits}e-2`).round(0, Big.roundHalfUp);
+  return createMoney(minorUnits.toNumber(), amount.currency);
 }
 
 export function resolveDiscountBase(statedBase: Money | null, payableAmount: Money, creditNoteTotal: Money): Money {

@@ -69,11 +69,14 @@ export type DecimalAmountErrorCode = 'AMOUNT_NOT_A_NUMBER' | 'AMOUNT_TOO_MANY_DE
 
 /** Parses a machine decimal (xs:decimal) of any sign without rounding. Typed input uses `parseAmount`. */
 export function parseDecimalAmount(text: string, currency: string): ParseResult<Money, DecimalAmountErrorCode> {
-  if (!/^[+-]?(\d+(\.\d*)?|\.\d+)$/.test(text)) return createFailure('AMOUNT_NOT_A_NUMBER');
-  const minorUnits = new Big(text.replace('+', '')).times(10 ** getCurrencyDigits(currency));
-  if (minorUnits.abs().gt(MAX_MINOR_UNITS)) return createFailure('AMOUNT_TOO_LARGE');
-  if (!minorUnits.eq(minorUnits.round(0))) return createFailure('AMOUNT_TOO_MANY_DECIMALS');
-  return createSuccess(createMoney(minorUnits.toNumber(), currency));
+  const match = /^([+-]?)(?=\.?\d)(\d*)(?:\.(\d*))?$/.exec(text);
+  if (!match) return createFailure('AMOUNT_NOT_A_NUMBER');
+  const [, sign, integerPart = '', fractionPart = ''] = match;
+  const digits = getCurrencyDigits(currency);
+  const magnitude = Number(integerPart + fractionPart.slice(0, digits).padEnd(digits, '0'));
+  if (magnitude > MAX_MINOR_UNITS) return createFailure('AMOUNT_TOO_LARGE');
+  if (/[1-9]/.test(fractionPart.slice(digits))) return createFailure('AMOUNT_TOO_MANY_DECIMALS');
+  return createSuccess(createMoney(sign === '-' ? -magnitude : magnitude, currency));
 }
 
 /** Compares two exact decimal strings; the result is -1, 0 or 1. */
@@ -83,5 +86,9 @@ export function compareDecimals(left: string, right: string): number {
 
 /** Rounds the exact decimal `text` half up to the digits of `currency`. */
 export function roundDecimal(text: string, currency: string): string {
-  return new Big(text).toFixed(getCurrencyDigits(currency), Big.roundHalfUp);
+  const digits = getCurrencyDigits(currency);
+  const decimalIndex = text.indexOf('.');
+  return decimalIndex === -1 || text.length - decimalIndex - 1 <= digits
+    ? text
+    : new Big(text).toFixed(digits, Big.roundHalfUp);
 }
