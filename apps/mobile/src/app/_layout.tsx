@@ -1,0 +1,2 @@
+export { RootLayout as default } from '../features/session/RootLayout';
+export { ErrorScreen as ErrorBoundary } from '../features/session/ErrorScreen';
