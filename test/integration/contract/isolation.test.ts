@@ -67,6 +67,8 @@ async function expectIsolation(procedure, owner, readOwnerRows) {
       continue;
     const unknownIdResponse = await caller.callProcedure(procedure, replaceField(input, path, randomUUID()));
     expect(response.outcome, JSON.stringify({ path, input })).toBe(unknownIdResponse.outcome);
+    // The second call may have overwritten what the first one stored, which the caller of this function inspects.
+    if (response.outcome === 'OK') await caller.callProcedure(procedure, input);
   }
   if (procedure.method === 'GET')
     for (const input of listValidInputs(procedure, caller.knownValues))

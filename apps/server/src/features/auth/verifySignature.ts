@@ -8,7 +8,7 @@ const parsedKeys = new LRUCache<string, KeyObject>({ max: 20_000 });
 export function parseDeviceKey(publicKey: string): KeyObject | null {
   try {
     const key = createPublicKey({ key: Buffer.from(publicKey, 'base64'), format: 'der', type: 'spki' });
-    // Exporting throws for the point at infinity, whose details would abort the process.
+    // Exporting throws for the point at infinity, whose details would abort the process on Node 20.
     key.export({ format: 'der', type: 'spki' });
     return key.asymmetricKeyDetails?.namedCurve === 'prime256v1' ? key : null;
   } catch {
