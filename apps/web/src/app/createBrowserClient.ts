@@ -17,7 +17,8 @@ function persistAppearance({ store }: DesktopClient): void {
 
 export function createBrowserClient(): DesktopClient {
   const client = createDesktopClient({ apiUrl: window.location.origin, adapters: browserAdapters });
-  persistAppearance(client);
+  // Access to localStorage throws when the browser blocks site data.
+  if (navigator.cookieEnabled) persistAppearance(client);
   for (const eventName of ['pointerdown', 'keydown', 'wheel']) {
     window.addEventListener(eventName, () => client.recordActivity(), { capture: true, passive: true });
   }

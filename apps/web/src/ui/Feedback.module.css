@@ -14,6 +14,7 @@
 .notice[data-tone='neutral'] {
   outline: 1px solid var(--color-divider);
   outline-offset: -1px;
+  color: var(--color-text);
 }
 
 .noticeMessage {

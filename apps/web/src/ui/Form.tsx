@@ -1,17 +1,19 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, SubmitEvent } from 'react';
+import { flushSync } from 'react-dom';
 
-/** Moves the focus to the first invalid field instead of submitting. `onSubmit` receives the button's `name`. */
+/** `onSubmit` receives the `name` of the button and validates. The first invalid field then receives the focus. */
 export function Form({ onSubmit, children }: { onSubmit: (buttonName: string | null) => void; children: ReactNode }) {
+  function handleSubmit(event: SubmitEvent<HTMLFormElement>): void {
+    event.preventDefault();
+    const form = event.currentTarget;
+    const buttonName = event.nativeEvent.submitter?.getAttribute('name') ?? null;
+    // An invalid DateField has not reported its text, so the form state still holds an earlier date.
+    if (!form.querySelector('[type="date"][aria-invalid="true"]')) flushSync(() => onSubmit(buttonName));
+    form.querySelector<HTMLElement>('[aria-invalid="true"]')?.focus();
+  }
+
   return (
-    <form
-      noValidate
-      onSubmit={(event) => {
-        event.preventDefault();
-        const invalidField = event.currentTarget.querySelector<HTMLElement>('[aria-invalid="true"]');
-        if (invalidField) invalidField.focus();
-        else onSubmit(event.nativeEvent.submitter?.getAttribute('name') ?? null);
-      }}
-    >
+    <form noValidate onSubmit={handleSubmit}>
       {children}
     </form>
   );

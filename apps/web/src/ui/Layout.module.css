@@ -63,6 +63,10 @@
   .split > :last-child {
     position: static;
   }
+
+  .split[data-summary-first='true'] > :last-child {
+    order: -1;
+  }
 }
 
 .inline:empty {

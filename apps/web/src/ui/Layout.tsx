@@ -42,10 +42,17 @@ export function Grid({ gap = 16, children }: Pick<FlexProps, 'gap' | 'children'>
   );
 }
 
-/** `summary` stays in view while `children` scroll. */
-export function SplitLayout({ summary, children }: { summary: ReactNode; children: ReactNode }) {
+interface SplitLayoutProps {
+  /** Stays in view while `children` scroll. */
+  summary: ReactNode;
+  /** Applies when the page has room for one column only. */
+  isSummaryFirst?: boolean;
+  children: ReactNode;
+}
+
+export function SplitLayout({ summary, isSummaryFirst, children }: SplitLayoutProps) {
   return (
-    <div className={styles.split}>
+    <div className={styles.split} data-summary-first={isSummaryFirst}>
       <Stack>{children}</Stack>
       <Card padding="large">{summary}</Card>
     </div>

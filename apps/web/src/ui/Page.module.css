@@ -85,7 +85,13 @@
     visibility: hidden;
   }
 
+  /* Screen readers still find the page heading. */
+  .header > h1 {
+    visibility: visible;
+  }
+
   .panel {
+    position: relative;
     width: 100%;
     border: 0;
   }

@@ -57,3 +57,14 @@
   vertical-align: middle;
   white-space: nowrap;
 }
+
+.cellNote {
+  display: -webkit-box;
+  overflow: hidden;
+  color: var(--tone);
+  font: var(--font-caption);
+  font-weight: 500;
+  white-space: normal;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}

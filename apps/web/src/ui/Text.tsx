@@ -23,3 +23,12 @@ export function Chip({ label, tone }: TonedLabel) {
     </span>
   );
 }
+
+/** A label that is too long for a Chip. It wraps to the two lines that fit a table row. */
+export function CellNote({ label, tone }: TonedLabel) {
+  return (
+    <span className={styles.cellNote} data-tone={tone}>
+      {label}
+    </span>
+  );
+}

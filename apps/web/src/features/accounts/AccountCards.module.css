@@ -8,7 +8,7 @@
 
 .card {
   display: flex;
-  flex: 1 0 12.5rem;
+  flex: 1 0 11.5rem;
   flex-direction: column;
   justify-content: space-between;
   gap: var(--space-md);

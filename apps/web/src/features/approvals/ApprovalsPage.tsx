@@ -8,7 +8,7 @@ import { EmptyState } from '../../ui/Feedback';
 import { Page } from '../../ui/Page';
 import type { Column } from '../../ui/table/columns';
 import { QueryTable } from '../../ui/table/QueryTable';
-import { Text } from '../../ui/Text';
+import { CellNote, Text } from '../../ui/Text';
 import { ApprovalPanel } from './ApprovalPanel';
 
 export function ApprovalsPage() {
@@ -26,22 +26,23 @@ export function ApprovalsPage() {
     },
     {
       header: t('payments.detail.title'),
-      width: 16,
+      width: 15.5,
       hideOrder: 3,
       renderCell: (approval) => <Text tone="neutral">{describeApprovalOrigin(presentation, approval)}</Text>,
     },
     {
       header: t('desktop.columns.discount'),
-      width: 16,
+      width: 10,
       hideOrder: 2,
       renderCell: ({ discountAtRisk }) =>
         discountAtRisk && (
-          <Text tone="warning">
-            {t('invoices.discountDeadline', {
+          <CellNote
+            tone="warning"
+            label={t('invoices.discountDeadline', {
               amount: format.formatMoney(discountAtRisk.amount),
               deadline: describeDeadline(presentation, discountAtRisk.until),
             })}
-          </Text>
+          />
         ),
     },
     {

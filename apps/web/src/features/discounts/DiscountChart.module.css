@@ -1,11 +1,11 @@
 .overview {
   display: flex;
   flex-wrap: wrap;
-  gap: var(--space-xl) 3rem;
+  gap: var(--space-xl) var(--space-xxl);
 }
 
 .figures {
-  flex: 1 1 15rem;
+  flex: 1 1 14.5rem;
 }
 
 .chart {

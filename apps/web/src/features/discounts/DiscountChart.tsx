@@ -3,7 +3,7 @@ import { usePresentation } from '@bank/client/presentation';
 import { getColorVariable } from '../../ui/designTokens';
 import styles from './DiscountChart.module.css';
 
-const MIN_MONTH_WIDTH_REM = 2.25;
+const MIN_MONTH_WIDTH_REM = 1.875;
 
 /** Stacks positive amounts upward from zero, and reversals downward. */
 function stackSegments(segments: ChartMonth['segments']) {
@@ -61,8 +61,8 @@ export function DiscountChart({ months, onHighlightMonth }: DiscountChartProps) 
           {stackSegments(segments).map(({ type, top, size }) => (
             <rect
               key={type}
-              x={-14}
-              width={20}
+              x={-12}
+              width={17}
               y={toY(top)}
               height={toHeight(size)}
               fill={getColorVariable(discountTypeColors[type])}
@@ -70,8 +70,8 @@ export function DiscountChart({ months, onHighlightMonth }: DiscountChartProps) 
           ))}
           <rect
             className={styles.missed}
-            x={8.5}
-            width={6}
+            x={7.5}
+            width={5}
             y={toY(toChartValue(missed))}
             height={toHeight(toChartValue(missed))}
           />

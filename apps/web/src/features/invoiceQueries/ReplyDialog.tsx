@@ -36,7 +36,12 @@ export function ReplyDialog({ thread, onClose }: { thread: QueryThreadView; onCl
           {reply.sendError && <Notice tone="danger">{getErrorMessage(reply.sendError)}</Notice>}
           <Inline justify="end">
             <DisabledReason reason={blockReason} />
-            <Button type="submit" variant="primary" isPending={reply.isSending} isDisabled={blockReason !== null}>
+            <Button
+              type="submit"
+              variant="primary"
+              isPending={reply.isSending}
+              isDisabled={blockReason !== null || !reply.isValid}
+            >
               {t('queries.thread.sendReply')}
             </Button>
           </Inline>

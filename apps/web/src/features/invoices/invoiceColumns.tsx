@@ -3,7 +3,7 @@ import { compactItems, type Presentation } from '@bank/client/presentation';
 import type { InvoiceListInput, InvoiceSummary } from '@bank/contract';
 import { AmountText } from '../../ui/AmountText';
 import type { Column } from '../../ui/table/columns';
-import { Chip, Text } from '../../ui/Text';
+import { CellNote, Chip, Text } from '../../ui/Text';
 
 export type InvoiceSortKey = NonNullable<InvoiceListInput['sortBy']>;
 
@@ -12,13 +12,13 @@ export function createInvoiceColumns(presentation: Presentation, isPaidTab: bool
   return compactItems<Column<InvoiceSummary, InvoiceSortKey>>([
     {
       header: t('invoices.invoice'),
-      width: 9.5,
+      width: 8,
       sortKey: 'number',
       renderCell: ({ number }) => <Text variant="strong">{number}</Text>,
     },
     {
       header: t('invoices.status'),
-      width: 10,
+      width: 9.75,
       hideOrder: 5,
       renderCell: (invoice) => <Chip {...describeInvoiceRow(presentation, invoice).status} />,
     },
@@ -31,18 +31,18 @@ export function createInvoiceColumns(presentation: Presentation, isPaidTab: bool
     },
     {
       header: t('invoices.detail.dueDate'),
-      width: 8,
+      width: 7.5,
       sortKey: 'dueDate',
       hideOrder: isPaidTab ? 1 : 4,
       renderCell: ({ dueDate }) => format.formatDate(dueDate),
     },
     !isPaidTab && {
       header: t('payments.fields.discount'),
-      width: 16,
+      width: 12.5,
       hideOrder: 3,
       renderCell: (invoice) => {
         const { discount } = describeInvoiceRow(presentation, invoice);
-        return discount && <Text tone={discount.tone}>{discount.label}</Text>;
+        return discount && <CellNote {...discount} />;
       },
     },
     {

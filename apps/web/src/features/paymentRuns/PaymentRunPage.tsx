@@ -22,6 +22,7 @@ function PaymentRunForm(options: { currency: string | undefined; template: Order
   return (
     <OrderForm
       form={form}
+      isRecalculating={form.query.isPlaceholderData && form.query.isFetching}
       total={summary?.total}
       caption={
         summary && (
@@ -32,7 +33,7 @@ function PaymentRunForm(options: { currency: string | undefined; template: Order
             })}
             {summary.discount.minorUnits > 0 && (
               <>
-                {' · '}
+                <br />
                 <Text variant="strong" tone="positive">
                   {t('runs.saves', { amount: format.formatMoney(summary.discount) })}
                 </Text>

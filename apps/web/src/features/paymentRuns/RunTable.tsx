@@ -3,7 +3,7 @@ import { usePresentation } from '@bank/client/presentation';
 import { AmountText } from '../../ui/AmountText';
 import type { Column } from '../../ui/table/columns';
 import { DataTable } from '../../ui/table/DataTable';
-import { Chip, Text } from '../../ui/Text';
+import { CellNote, Text } from '../../ui/Text';
 
 export function RunTable({ form }: { form: PaymentRunForm }) {
   const presentation = usePresentation();
@@ -11,13 +11,13 @@ export function RunTable({ form }: { form: PaymentRunForm }) {
   const columns: Column<RunRow>[] = [
     {
       header: t('invoices.invoice'),
-      width: 7.5,
+      width: 7,
       renderCell: ({ invoice }) => <Text variant="strong">{invoice.number}</Text>,
     },
     {
       header: t('desktop.columns.reason'),
-      width: 18,
-      renderCell: (row) => <Chip {...describeRunReason(presentation, row)} />,
+      width: 10,
+      renderCell: (row) => <CellNote {...describeRunReason(presentation, row)} />,
     },
     {
       header: t('desktop.columns.discount'),

@@ -34,7 +34,7 @@ export function DraftReview({ draft }: { draft: Order }) {
       />
     );
     return (
-      <SplitLayout summary={summary}>
+      <SplitLayout summary={summary} isSummaryFirst>
         <Stack gap={24}>
           <OrderTotal order={order} />
           <NoticeList notices={order.notices} />

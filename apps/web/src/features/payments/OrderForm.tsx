@@ -12,6 +12,7 @@ import { Text } from '../../ui/Text';
 interface OrderFormProps {
   /** An `order` with an `errorCode` can be saved as a draft, but not reviewed. */
   form: { order: Order | null; errorCode: string | null; validateForm?: () => unknown };
+  isRecalculating?: boolean;
   total: Money | undefined;
   caption?: ReactNode;
   summary: ReactNode;
@@ -19,13 +20,14 @@ interface OrderFormProps {
 }
 
 /** Both buttons save a draft. Review then shows the code that opens the draft on the phone. */
-export function OrderForm({ form, total, caption, summary, children }: OrderFormProps) {
+export function OrderForm({ form, isRecalculating = false, total, caption, summary, children }: OrderFormProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [, navigate] = useLocation();
   const saveDraft = useSaveDraft();
   const blockReason = usePaymentBlock();
   const { order, errorCode } = form;
+  const isBusy = saveDraft.isPending || isRecalculating;
   const reviewBlock = blockReason ?? (errorCode && getErrorMessage(errorCode));
 
   function submitForm(buttonName: string | null): void {
@@ -49,20 +51,14 @@ export function OrderForm({ form, total, caption, summary, children }: OrderForm
       </Stack>
       {summary}
       <Stack gap={8}>
-        <Button
-          type="submit"
-          variant="primary"
-          size="large"
-          isPending={saveDraft.isPending}
-          isDisabled={reviewBlock !== null}
-        >
+        <Button type="submit" variant="primary" size="large" isPending={isBusy} isDisabled={reviewBlock !== null}>
           {t('payments.actions.review')}
         </Button>
         <Button
           type="submit"
           name="saveDraft"
           variant="plain"
-          isDisabled={blockReason !== null || saveDraft.isPending || (!order && errorCode !== null)}
+          isDisabled={blockReason !== null || isBusy || (!order && errorCode !== null)}
         >
           {t('payments.actions.saveDraft')}
         </Button>

@@ -42,7 +42,7 @@ export function OrderResult({ firstPayment, payments }: { firstPayment: PaymentD
   );
 
   return (
-    <SplitLayout summary={summary}>
+    <SplitLayout summary={summary} isSummaryFirst>
       <Stack gap={24}>
         <OrderTotal order={result}>{result.saving && <Chip {...result.saving} />}</OrderTotal>
         {isPendingApproval && (

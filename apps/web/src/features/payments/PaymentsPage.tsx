@@ -31,13 +31,13 @@ export function PaymentsPage() {
     },
     {
       header: t('payments.fields.reference'),
-      width: 13,
+      width: 8.5,
       hideOrder: 2,
       renderCell: (payment) => <Text tone="neutral">{describePurpose(presentation, payment)}</Text>,
     },
     {
       header: t('invoices.status'),
-      width: 10,
+      width: 9.5,
       hideOrder: 4,
       renderCell: (payment) => <Chip {...describePaymentStatus(presentation, payment)} />,
     },
