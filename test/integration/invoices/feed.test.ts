@@ -147,3 +147,20 @@ test('a line is flagged when its unit price rose since the last invoice for its 
   });
   expect((await getDetail(firm, latest)).lines[0].priceIncrease).toBeNull();
 });
+
+test('a malformed multipart upload is refused', async () => {
+  const { apiKey } = await createSignedInFirm(server);
+  function buildPart(fieldName) {
+    return `--b\r\nContent-Disposition: form-data; name="${fieldName}"; filename="a.xml"\r\n\r\n<a/>\r\n`;
+  }
+  for (const body of [
+    'text',
+    buildPart('files'),
+    `${buildPart('file')}--b--`,
+    `${buildPart('files').repeat(300)}--b--`,
+  ]) {
+    const headers = { authorization: `Bearer ${apiKey}`, 'content-type': 'multipart/form-data; boundary=b' };
+    const response = await fetch(`${server.url}/supplier/documents`, { method: 'POST', headers, body });
+    expect(await response.json()).toMatchObject({ code: 'BAD_REQUEST' });
+  }
+});

@@ -5,7 +5,8 @@ import { ApiError } from '../apiError';
 /** A keyset query reads one row more than a page, to learn whether another page follows. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;
 
-export const STREAM_CHUNK_SIZE = 1000;
+/** Rows of a larger chunk survive young-generation collections, which doubles the memory of an export. */
+export const STREAM_CHUNK_SIZE = 200;
 
 export const sequenceSchema = v.pipe(v.number(), v.safeInteger());
 

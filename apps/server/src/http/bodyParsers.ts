@@ -1,5 +1,9 @@
+import { pipeline } from 'node:stream/promises';
+import { MAX_DOCUMENTS_PER_REQUEST } from '@bank/contract';
+import Busboy from '@fastify/busboy';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../apiError';
+import { describeError } from '../describeError';
 
 const MAX_JSON_DEPTH = 16;
 
@@ -15,6 +19,23 @@ export function assertBodyShape(body: unknown): void {
     throw new ApiError('BAD_REQUEST', `request body is nested deeper than ${MAX_JSON_DEPTH} levels`);
 }
 
+/** Reads the multipart fields named "files". Parsing stops one part past the limit, which the contract then refuses. */
+async function readMultipartFiles(contentType: string, body: Buffer): Promise<File[]> {
+  const parts: { fileName: string; chunks: Buffer<ArrayBuffer>[] }[] = [];
+  const parser = new Busboy({
+    headers: { 'content-type': contentType },
+    limits: { files: MAX_DOCUMENTS_PER_REQUEST + 1, fields: 0 },
+  });
+  parser.on('file', (fieldName, stream, fileName) => {
+    const chunks: Buffer<ArrayBuffer>[] = [];
+    stream.on('data', (chunk: Buffer<ArrayBuffer>) => chunks.push(chunk)).on('error', (error) => parser.destroy(error));
+    if (fieldName === 'files') parts.push({ fileName, chunks });
+    else parser.destroy(new Error(`file field is named "${fieldName}", expected "files"`));
+  });
+  await pipeline([body], parser);
+  return parts.map(({ fileName, chunks }) => new File(chunks, fileName));
+}
+
 /** Parses multipart bodies into `{ files }`. JSON uses the parser of Fastify. */
 export function registerBodyParsers(fastify: FastifyInstance): void {
   fastify.removeContentTypeParser('text/plain');
@@ -22,11 +43,10 @@ export function registerBodyParsers(fastify: FastifyInstance): void {
     'multipart/form-data',
     { parseAs: 'buffer' },
     async (request: FastifyRequest, body: Buffer) => {
-      const response = new Response(body, { headers: { 'content-type': request.headers['content-type'] ?? '' } });
-      const form = await response.formData().catch(() => {
-        throw new ApiError('BAD_REQUEST', 'request body is not valid multipart/form-data');
+      const files = await readMultipartFiles(request.headers['content-type'] ?? '', body).catch((error: unknown) => {
+        throw new ApiError('BAD_REQUEST', `request body is not valid multipart/form-data: ${describeError(error)}`);
       });
-      return { files: form.has('files') ? form.getAll('files') : undefined };
+      return { files: files.length > 0 ? files : undefined };
     },
   );
 }
