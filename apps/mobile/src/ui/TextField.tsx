@@ -57,6 +57,6 @@ export function TextField({ label, labelNote, error, hint, counter, suffix, ...i
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 120, maxHeight: 200, textAlignVertical: 'top' },
+  multiline: { minHeight: 148, maxHeight: 200, textAlignVertical: 'top' },
   suffix: { paddingRight: spacing.md },
 });

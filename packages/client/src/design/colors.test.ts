@@ -31,7 +31,7 @@ describe.each(Object.entries(colorSchemes))('%s scheme', (_schemeName, colors) =
     { foreground: 'onAccent', surface: 'accent' },
   ];
   const graphicPairs = listPairs(
-    ['controlBorder', 'chartPrimary', 'chartSecondary', 'chartTertiary'],
+    ['controlBorder', 'chartPrimary', 'chartSecondary', 'chartTertiary', 'chartWarning'],
     ['background', 'panel'],
   );
 

@@ -17,6 +17,7 @@ const lightColors = {
   chartPrimary: '#0B6B3A',
   chartSecondary: '#3F9D6B',
   chartTertiary: '#16191D',
+  chartWarning: '#BF7600',
   backdrop: '#12141773',
 };
 
@@ -43,6 +44,7 @@ const darkColors: Colors = {
   chartPrimary: '#63D397',
   chartSecondary: '#2C8556',
   chartTertiary: '#F3F4F5',
+  chartWarning: '#F2C063',
   backdrop: '#000000B3',
 };
 

@@ -40,7 +40,8 @@ function StackedBars({ months, width }: { months: ChartMonth[]; width: number })
   const { step, positiveSectionCount, negativeSectionCount } = calculateChartAxis(months);
   const sectionCount = positiveSectionCount + negativeSectionCount;
   const axisWidth = format.formatCount(-step * sectionCount).length * AXIS_CHARACTER_WIDTH * fontScale;
-  const columnWidth = (width - axisWidth) / months.length;
+  // The label of the last month is wider than its column.
+  const columnWidth = (width - axisWidth - spacing.sm) / months.length;
   const barWidth = Math.min(columnWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
   const labelWidth = MONTH_LABEL_WIDTH * fontScale;
   const labelInterval = Math.ceil(labelWidth / columnWidth);
@@ -71,7 +72,7 @@ function StackedBars({ months, width }: { months: ChartMonth[]; width: number })
       barWidth={barWidth}
       spacing={columnWidth - barWidth}
       initialSpacing={(columnWidth - barWidth) / 2}
-      endSpacing={0}
+      endSpacing={spacing.sm}
       yAxisLabelWidth={axisWidth}
       yAxisThickness={0}
       yAxisTextStyle={styles.axisLabel}

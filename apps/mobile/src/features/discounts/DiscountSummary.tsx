@@ -38,7 +38,7 @@ export function DiscountSummary({ report, range }: { report: DiscountReport; ran
             {capturedPercent < 100 && <View style={[styles.missedSegment, { flex: 100 - capturedPercent }]} />}
           </View>
           <LegendRow color="positive" label={t('discounts.captured')} amount={totals.early_payment} />
-          <LegendRow color="warning" label={t('discounts.missed')} amount={totals.missed} />
+          <LegendRow color="chartWarning" label={t('discounts.missed')} amount={totals.missed} />
         </Panel>
       )}
     </>
@@ -68,5 +68,5 @@ const useStyles = createStylesHook((colors) => ({
   swatch: { width: 10, height: 10, borderRadius: radii.pill },
   meter: { height: spacing.sm, flexDirection: 'row', gap: 2, borderRadius: radii.pill, overflow: 'hidden' },
   capturedSegment: { backgroundColor: colors.positive },
-  missedSegment: { backgroundColor: colors.warning },
+  missedSegment: { backgroundColor: colors.chartWarning },
 }));

@@ -4,6 +4,7 @@ import type { Discount } from '@bank/contract';
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { EmptyState, FilterTabs, ListRow, PagedList, PeriodFilter, Screen, Section } from '../../ui';
 import { DiscountSummary } from './DiscountSummary';
 
@@ -15,15 +16,17 @@ export function DiscountsScreen() {
 
   const header = (
     <>
-      <PeriodFilter period={period} />
-      {report && currencyOptions.length > 1 && (
-        <FilterTabs
-          label={t('accounts.currency')}
-          options={currencyOptions}
-          value={report.currency}
-          onChange={setCurrency}
-        />
-      )}
+      <View>
+        <PeriodFilter period={period} />
+        {report && currencyOptions.length > 1 && (
+          <FilterTabs
+            label={t('accounts.currency')}
+            options={currencyOptions}
+            value={report.currency}
+            onChange={setCurrency}
+          />
+        )}
+      </View>
       {report && <DiscountSummary report={report} range={period.range} />}
       {records.length > 0 && <Section title={t('discounts.records')} />}
     </>

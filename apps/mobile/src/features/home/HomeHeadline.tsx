@@ -3,7 +3,7 @@ import type { Home } from '@bank/client/home';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AmountText, Button, ButtonRow, Text } from '../../ui';
+import { AmountText, Button, Text } from '../../ui';
 
 export function HomeHeadline({ home: { headline, widgetQueries } }: { home: Home }) {
   const { t } = useTranslation();
@@ -19,19 +19,14 @@ export function HomeHeadline({ home: { headline, widgetQueries } }: { home: Home
           {headline.detail}
         </Text>
       </View>
-      {(actionLabel !== null || decidableCount > 0) && (
-        <ButtonRow>
-          {actionLabel !== null && (
-            <Button label={actionLabel} onPress={() => router.push(`/pay/run?currency=${amount.currency}`)} />
-          )}
-          {decidableCount > 0 && (
-            <Button
-              label={t('home.reviewApprovals', { count: decidableCount })}
-              variant={actionLabel === null ? 'primary' : 'secondary'}
-              onPress={() => router.navigate('/approvals')}
-            />
-          )}
-        </ButtonRow>
+      {actionLabel !== null && (
+        <Button label={actionLabel} onPress={() => router.push(`/pay/run?currency=${amount.currency}`)} />
+      )}
+      {actionLabel === null && decidableCount > 0 && (
+        <Button
+          label={t('home.reviewApprovals', { count: decidableCount })}
+          onPress={() => router.navigate('/approvals')}
+        />
       )}
     </>
   );
