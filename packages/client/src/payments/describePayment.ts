@@ -109,6 +109,10 @@ export function describePayment(
     notices: state === 'executed' ? [] : [explainState(presentation, state, payment)],
     termItems: compactItems<DetailItem>([
       ...describeTerms(presentation, [payment], sourceAccount),
+      payment.invoiceCount > payment.allocations.length && {
+        label: t('common.sections.invoices'),
+        value: format.formatCount(payment.invoiceCount),
+      },
       { label: t('payments.fields.createdBy'), value: payment.createdBy.displayName },
       approvedBy && { label: t('payments.fields.approvedBy'), value: approvedBy.displayName },
       processorRef !== null && { label: t('payments.fields.processorRef'), value: processorRef },

@@ -54,7 +54,7 @@ export function describeTerms(
   return compactItems<DetailItem>([
     describeDestination(presentation, destination),
     sourceAccount && {
-      label: t('payments.fields.sourceAccount'),
+      label: t('payments.fields.source'),
       value: sourceAccount.name,
       note: maskIban(sourceAccount.iban),
     },

@@ -48,8 +48,9 @@ interface InvoicePaymentInput {
 
 interface InvoicePaymentPreview extends OrderPreview {
   lines: InvoicePaymentLine[];
-  /** The sum of the payable lines as shown, also while an amount is being typed. */
+  /** Sums of the payable lines as shown, also while an amount is being typed. */
   total: Money | null;
+  discount: Money | null;
   lostDiscount: Money | null;
 }
 
@@ -80,14 +81,18 @@ function createLine(invoice: InvoiceSummary, input: InvoicePaymentInput): Invoic
   };
 }
 
+function sumSingleCurrency(amounts: readonly Money[]): Money | null {
+  const [total = null, otherTotal] = sumByCurrency(amounts);
+  return otherTotal ? null : total;
+}
+
 export function previewInvoicePayment(input: InvoicePaymentInput): InvoicePaymentPreview {
   const { orderId, invoices, executionDate, sourceAccount, supplier, pricing, today } = input;
   const lines = invoices.map((invoice) => createLine(invoice, input));
-  const totals = sumByCurrency(
-    lines.filter(({ blockCode }) => !blockCode).map((line) => line.amount ?? line.amountDue),
-  );
-  const total = totals.length === 1 ? (totals[0] ?? null) : null;
-  const incompletePreview = { ...EMPTY_PREVIEW, lines, total, lostDiscount: null };
+  const payableLines = lines.filter(({ blockCode }) => !blockCode);
+  const total = sumSingleCurrency(payableLines.map((line) => line.amount ?? line.amountDue));
+  const discount = sumSingleCurrency(payableLines.filter((line) => !line.remainder).map((line) => line.discount));
+  const incompletePreview = { ...EMPTY_PREVIEW, lines, total, discount, lostDiscount: null };
   if (lines.length === 0) return { ...incompletePreview, errorCode: 'NO_INVOICES_SELECTED' };
   const errorCode = lines.find((line) => line.amountErrorCode)?.amountErrorCode ?? null;
   if (errorCode || !sourceAccount || supplier === undefined) return { ...incompletePreview, errorCode };
@@ -111,9 +116,8 @@ export function previewInvoicePayment(input: InvoicePaymentInput): InvoicePaymen
     )
     .map(({ invoice }) => calculateLostDiscount(invoice, today, executionDate));
   return {
+    ...incompletePreview,
     ...preview,
-    lines,
-    total,
     lostDiscount: preview.quote && sumMoney(lostDiscounts, preview.quote.total.currency),
   };
 }

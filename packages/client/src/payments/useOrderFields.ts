@@ -2,11 +2,17 @@ import type { Account } from '@bank/contract';
 import { getLaterDate, getLatestExecutionDate } from '@bank/domain';
 import * as v from 'valibot';
 import { useAccounts, useDefaultAccount } from '../accounts';
-import { useToday } from '../session';
+import { useToday, useUserStorage } from '../session';
 import type { OrderTemplate } from './order';
 
 /** One payment form is open at a time, so all of them share a storage key. */
 export const ORDER_FORM_STORAGE_KEY = 'orderForm';
+
+/** Returns a function that erases the retained form, so that the next payment cannot inherit a used order id. */
+export function useClearOrderForm(): () => void {
+  const { drafts } = useUserStorage();
+  return () => void drafts.removeItem(ORDER_FORM_STORAGE_KEY).catch(() => undefined);
+}
 
 /** The values that every payment form has. Null follows the default. */
 export const orderValueEntries = {

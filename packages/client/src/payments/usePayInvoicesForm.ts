@@ -1,5 +1,6 @@
 import { findSupplierAccount, isApprovalRequired } from '@bank/domain';
 import * as v from 'valibot';
+import type { TonedLabel } from '../design';
 import { useRetainedValues } from '../forms';
 import { useInvoiceOverview } from '../invoices';
 import { compactItems, usePresentation, type DetailItem, type NoticeContent } from '../presentation';
@@ -60,7 +61,7 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
   const supplier =
     supplierAccounts && currency ? (findSupplierAccount(supplierAccounts, currency)?.destination ?? null) : undefined;
 
-  const { lostDiscount, total, ...preview } = previewInvoicePayment({
+  const { lostDiscount, total, discount, ...preview } = previewInvoicePayment({
     ...values,
     ...fields,
     invoices,
@@ -71,11 +72,20 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
   });
   const { quote } = preview;
   const reference = quote?.payments[0]?.reference;
+  const saving: TonedLabel | null = discount?.minorUnits
+    ? { label: t('runs.saves', { amount: format.formatMoney(discount) }), tone: 'positive' }
+    : null;
   return {
     ...fields,
     ...preview,
     query,
-    headline: total && supplier && { total, recipientName: supplier.name },
+    headline: total && supplier && { total, recipientName: supplier.name, status: saving },
+    conversionHint:
+      quote?.conversion &&
+      t('payments.payInvoices.conversionHint', {
+        debit: format.formatMoney(quote.totalDebit),
+        fee: format.formatMoney(quote.fee),
+      }),
     hasTypedInput: preview.lines.some(({ amountText }) => amountText),
     notices: compactItems<NoticeContent>([
       lostDiscount && describeLostDiscount(presentation, lostDiscount),

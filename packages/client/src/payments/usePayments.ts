@@ -5,6 +5,7 @@ import { useResultToasts } from '../forms';
 import { useTranslation } from '../i18n';
 import { cursorOptions, selectPageItems } from '../pagination';
 import { useWriteBlock } from '../session';
+import { useClearOrderForm } from './useOrderFields';
 
 /** `data` is the list of all loaded payments. */
 export function usePaymentList(filter: PaymentFilter) {
@@ -37,7 +38,17 @@ export function useCancelPayment() {
 
 export function useSaveDraft() {
   const { t } = useTranslation();
-  return useMutation(useApi().payments.saveDraft.mutationOptions(useResultToasts(t('payments.drafts.saved'))));
+  const toasts = useResultToasts(t('payments.drafts.saved'));
+  const clearOrderForm = useClearOrderForm();
+  return useMutation(
+    useApi().payments.saveDraft.mutationOptions({
+      ...toasts,
+      onSuccess: () => {
+        clearOrderForm();
+        toasts.onSuccess();
+      },
+    }),
+  );
 }
 
 export function useDiscardDraft() {

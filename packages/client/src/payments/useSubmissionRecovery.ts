@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from '../i18n';
-import { useIsOnline, useToast, useUserStorage } from '../session';
-import { ORDER_FORM_STORAGE_KEY } from './useOrderFields';
+import { useIsOnline, useToast } from '../session';
+import { useClearOrderForm } from './useOrderFields';
 import { useOrderSubmitter } from './useOrderSubmitter';
 
 const RESOLVE_INTERVAL_MS = 3000;
@@ -10,14 +10,14 @@ const RESOLVE_INTERVAL_MS = 3000;
 export function useSubmissionRecovery(onAccepted: (orderId: string) => void): void {
   const { t } = useTranslation();
   const { submitter, status } = useOrderSubmitter();
-  const { drafts } = useUserStorage();
+  const clearOrderForm = useClearOrderForm();
   const { showInfo } = useToast();
   const isOnline = useIsOnline();
 
   const resolveAttempt = useEffectEvent(async () => {
     const resolution = await submitter.resolveAttempt();
     if (resolution?.isAccepted) {
-      void drafts.removeItem(ORDER_FORM_STORAGE_KEY);
+      clearOrderForm();
       onAccepted(resolution.orderId);
     } else if (resolution) showInfo(t('payments.submission.notReceived'));
   });

@@ -108,13 +108,12 @@ export function useTransferForm({ payeeId, template = null }: TransferOptions) {
     isRateUnavailable: (currency !== sourceCurrency && !conversion) || preview.errorCode === 'RATE_UNAVAILABLE',
     summaryItems: compactItems<DetailItem>([
       payee && { label: t('payments.fields.type'), value: t(`payments.types.${getTransferType(payee, currency)}`) },
+      // The first item of a quote repeats the amount field.
       ...(preview.quote
-        ? describeQuote(presentation, preview.quote)
+        ? describeQuote(presentation, preview.quote).slice(1)
         : [conversion && describeConversion(presentation, conversion, sourceCurrency, currency)]),
     ]),
-    availableText:
-      fields.sourceAccount &&
-      t('accounts.availableAmount', { amount: format.formatMoney(fields.sourceAccount.available) }),
+
     getFieldError,
     validateForm,
     reservePayeeId,

@@ -3,7 +3,7 @@ import { useLanguage, useTranslation } from '@bank/client/i18n';
 import { ACCOUNT_KINDS, listCountryOptions, type PayeeForm } from '@bank/client/payees';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FilterTabs, SelectField, TextField } from '../../ui';
+import { ChoiceField, SelectField, TextField } from '../../ui';
 import { CurrencyRow } from '../payments/CurrencyRow';
 
 const identifierInputProps = {
@@ -26,7 +26,7 @@ export function PayeeFields({ form: { values, updateValues, getFieldProps, hasCl
         autoComplete="off"
         autoCorrect={false}
       />
-      <FilterTabs
+      <ChoiceField
         label={t('payees.accountKind')}
         options={ACCOUNT_KINDS.map((value) => ({ value, label: t(`payees.accountKinds.${value}`) }))}
         value={values.accountKind}

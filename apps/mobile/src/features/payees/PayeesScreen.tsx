@@ -1,11 +1,12 @@
+import { spacing } from '@bank/client/design';
 import { useTranslation } from '@bank/client/i18n';
 import { formatDestinationAccount, searchPayees, usePayeeBlock, usePayees } from '@bank/client/payees';
 import { router } from 'expo-router';
-import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { Button, EmptyState, IconButton, ListRow, PagedList, Screen, SearchField } from '../../ui';
+import { StyleSheet } from 'react-native';
+import { Button, EmptyState, ListRow, PagedList, Screen, SearchField } from '../../ui';
 
 export function PayeesScreen() {
   const { t } = useTranslation();
@@ -40,9 +41,11 @@ export function PayeesScreen() {
             subtitle={formatDestinationAccount(payee)}
             onPress={() => router.push(`/payees/${payee.id}`)}
             trailingControl={
-              <IconButton
-                icon={ArrowUpRight}
-                label={t('payees.payPayee', { name: payee.name })}
+              <Button
+                variant="secondary"
+                style={styles.payButton}
+                label={t('payments.actions.pay')}
+                accessibilityLabel={t('payees.payPayee', { name: payee.name })}
                 onPress={() => router.push({ pathname: '/pay/transfer', params: { payeeId: payee.id } })}
               />
             }
@@ -59,3 +62,5 @@ export function PayeesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ payButton: { marginRight: spacing.md } });

@@ -6,7 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountField, DateField, DetailRow, Icon, ListRow, Panel } from '../../ui';
-import { AccountSelect } from '../accounts/AccountSelect';
+import { SourceAccountField } from '../payments/OrderFields';
 
 /** Collapsed at first: the defaults suit most runs, and the suggestion needs the room. */
 export function RunSettings({ form }: { form: PaymentRunForm }) {
@@ -25,11 +25,7 @@ export function RunSettings({ form }: { form: PaymentRunForm }) {
       />
       {isExpanded && (
         <View style={styles.fields}>
-          <AccountSelect
-            label={t('payments.fields.sourceAccount')}
-            value={form.sourceAccount?.id ?? null}
-            onChange={form.setSourceAccountId}
-          />
+          <SourceAccountField form={form} />
           <AmountField
             label={t('runs.cashToKeep')}
             currency={form.currency}

@@ -1,7 +1,9 @@
 import { radii, spacing, toneColors } from '@bank/client/design';
 import { describeOrderResult, type OrderState } from '@bank/client/payments';
 import { usePresentation } from '@bank/client/presentation';
+import { useProfile } from '@bank/client/session';
 import type { PaymentSummary } from '@bank/contract';
+import { canCancelPayments } from '@bank/domain';
 import type { LucideIcon } from 'lucide-react-native';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -34,6 +36,7 @@ const iconsByState: Record<OrderState, LucideIcon> = {
 export function OrderResult({ orderId, payments }: { orderId: string; payments: readonly PaymentSummary[] }) {
   const presentation = usePresentation();
   const { colors } = useTheme();
+  const { user } = useProfile();
   const result = describeOrderResult(presentation, payments);
   useAnnouncement(result?.title);
   if (!result) return null;
@@ -68,7 +71,7 @@ export function OrderResult({ orderId, payments }: { orderId: string; payments: 
           </Panel>
         </Section>
       )}
-      {isRun && result.isCancellable && (
+      {isRun && result.isCancellable && canCancelPayments(user) && (
         <CancelPaymentButton
           paymentId={orderId}
           scope="order"

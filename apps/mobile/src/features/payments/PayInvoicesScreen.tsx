@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { DetailList, DiscardGuard, Panel, QueryView, Screen } from '../../ui';
 import { InvoicePaymentRow } from './InvoicePaymentRow';
 import { NoticeList } from './NoticeList';
-import { OrderFieldset } from './OrderFieldset';
+import { ExecutionDateField, SourceAccountField } from './OrderFields';
 import { OrderHeadline } from './OrderHeadline';
 import { PayButton } from './PayButton';
 import { SaveDraftButton } from './SaveDraftButton';
@@ -43,7 +43,8 @@ function PayInvoicesForm({ template }: { template: OrderTemplate | null }) {
           <>
             {headline && <OrderHeadline {...headline} />}
             <View>
-              <OrderFieldset fields={form} />
+              <SourceAccountField form={form} hint={form.conversionHint} />
+              <ExecutionDateField form={form} />
             </View>
             <NoticeList notices={form.notices} />
             <Panel>

@@ -1,7 +1,9 @@
+import { spacing } from '@bank/client/design';
 import { useTranslation } from '@bank/client/i18n';
 import { formatDestinationAccount } from '@bank/client/payees';
 import type { TransferForm } from '@bank/client/payments';
 import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 import { Notice, SelectField } from '../../ui';
 
 /** The payee form opens above the payment form, which stays mounted and selects the new payee. */
@@ -15,11 +17,13 @@ export function PayeeSelect({ form }: { form: TransferForm }) {
   const error = form.getFieldError('payee');
   if (payees.length === 0) {
     return (
-      <Notice
-        tone={error ? 'danger' : 'neutral'}
-        message={t('payees.empty')}
-        action={{ label: t('payees.add'), onPress: () => openNewPayee(form) }}
-      />
+      <View style={styles.notice}>
+        <Notice
+          tone={error ? 'danger' : 'neutral'}
+          message={t('payees.empty')}
+          action={{ label: t('payees.add'), onPress: () => openNewPayee(form) }}
+        />
+      </View>
     );
   }
   return (
@@ -37,12 +41,16 @@ export function PayeeSelect({ form }: { form: TransferForm }) {
         error={payee ? null : error}
       />
       {payee && error ? (
-        <Notice
-          tone="warning"
-          message={error}
-          action={{ label: t('payees.edit'), onPress: () => router.push(`/payees/${payee.id}`) }}
-        />
+        <View style={styles.notice}>
+          <Notice
+            tone="warning"
+            message={error}
+            action={{ label: t('payees.edit'), onPress: () => router.push(`/payees/${payee.id}`) }}
+          />
+        </View>
       ) : null}
     </>
   );
 }
+
+const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });

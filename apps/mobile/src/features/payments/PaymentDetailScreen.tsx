@@ -1,6 +1,7 @@
 import { useAccounts } from '@bank/client/accounts';
-import { describePayment, usePayment } from '@bank/client/payments';
+import { describePayment, getPaymentActions, usePayment } from '@bank/client/payments';
 import { usePresentation } from '@bank/client/presentation';
+import { useProfile } from '@bank/client/session';
 import { useLocalSearchParams } from 'expo-router';
 import { Button, QueryView, Screen } from '../../ui';
 import { CancelPaymentButton } from './CancelPaymentButton';
@@ -15,9 +16,11 @@ export function PaymentDetailScreen() {
   const payment = query.data;
   const sourceAccount = useAccounts().data?.find(({ id }) => id === payment?.sourceAccountId);
   const primaryAction = usePrimaryPaymentAction(payment);
-  const footer = (primaryAction ?? payment?.isCancellable) && (
+  const { user } = useProfile();
+  const canCancel = payment && getPaymentActions(payment, user).canCancel;
+  const footer = (primaryAction ?? canCancel) && (
     <>
-      {payment?.isCancellable && (
+      {canCancel && (
         <CancelPaymentButton
           paymentId={paymentId}
           scope="payment"

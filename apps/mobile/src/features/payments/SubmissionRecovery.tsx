@@ -4,7 +4,10 @@ import { openOrderResult } from './navigation';
 
 /** Opens the result of a payment whose response was lost, as soon as the server confirms it. */
 export function SubmissionRecovery() {
-  const isInPaymentFlow = usePathname().startsWith('/pay/');
-  useSubmissionRecovery((orderId) => (isInPaymentFlow ? openOrderResult(orderId) : router.push(`/orders/${orderId}`)));
+  const pathname = usePathname();
+  useSubmissionRecovery((orderId) => {
+    if (pathname.startsWith('/pay/')) openOrderResult(orderId);
+    else if (pathname !== `/orders/${orderId}`) router.push(`/orders/${orderId}`);
+  });
   return null;
 }

@@ -1,8 +1,9 @@
+import { spacing } from '@bank/client/design';
 import { useErrorMessage, useTranslation } from '@bank/client/i18n';
 import { usePaymentBlock, useTransferForm, type OrderTemplate } from '@bank/client/payments';
 import { useLocalSearchParams } from 'expo-router';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   AmountField,
   Button,
@@ -15,7 +16,7 @@ import {
   TextField,
 } from '../../ui';
 import { CurrencyRow } from './CurrencyRow';
-import { OrderFieldset } from './OrderFieldset';
+import { ExecutionDateField, SourceAccountField } from './OrderFields';
 import { openNewPayee, PayeeSelect } from './PayeeSelect';
 import { SaveDraftButton } from './SaveDraftButton';
 import { TemplateLoader } from './TemplateLoader';
@@ -61,26 +62,28 @@ function TransferForm({ template }: { template: OrderTemplate | null }) {
       <QueryView query={form.query}>
         {() => (
           <>
-            <PayeeSelect form={form} />
-            <CurrencyRow currency={form.currency} onChange={form.setCurrency}>
-              <AmountField
-                label={t('payments.fields.amount')}
-                currency=""
-                value={form.amountText}
-                onChangeText={form.setAmountText}
-                error={form.getFieldError('amount')}
-                hint={form.availableText}
-              />
-            </CurrencyRow>
-            {form.isRateUnavailable && (
-              <Notice
-                tone="warning"
-                message={getErrorMessage('RATE_UNAVAILABLE')}
-                action={form.currency === form.sourceCurrency ? null : sourceCurrencyAction}
-              />
-            )}
-            <DetailList items={form.summaryItems} />
-            <View>
+            <View style={styles.fields}>
+              <PayeeSelect form={form} />
+              <SourceAccountField form={form} />
+              <CurrencyRow currency={form.currency} onChange={form.setCurrency}>
+                <AmountField
+                  label={t('payments.fields.amount')}
+                  currency=""
+                  value={form.amountText}
+                  onChangeText={form.setAmountText}
+                  error={form.getFieldError('amount')}
+                />
+              </CurrencyRow>
+              {form.isRateUnavailable && (
+                <View style={styles.notice}>
+                  <Notice
+                    tone="warning"
+                    message={getErrorMessage('RATE_UNAVAILABLE')}
+                    action={form.currency === form.sourceCurrency ? null : sourceCurrencyAction}
+                  />
+                </View>
+              )}
+
               <TextField
                 label={t('payments.fields.reference')}
                 value={form.reference}
@@ -89,8 +92,9 @@ function TransferForm({ template }: { template: OrderTemplate | null }) {
                 error={form.getFieldError('reference')}
                 returnKeyType="done"
               />
-              <OrderFieldset fields={form} />
             </View>
+            <DetailList items={form.summaryItems} />
+            <ExecutionDateField form={form} />
             {form.order && <SaveDraftButton order={form.order} />}
           </>
         )}
@@ -98,3 +102,5 @@ function TransferForm({ template }: { template: OrderTemplate | null }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ fields: { gap: spacing.xs }, notice: { marginBottom: spacing.md } });

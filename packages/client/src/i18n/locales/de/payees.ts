@@ -10,7 +10,6 @@ export const payees: Translation<typeof english> = {
   empty: 'Noch keine Empfänger',
   emptyHint: 'Fügen Sie Personen und Firmen hinzu, an die Sie zahlen. Lieferantenrechnungen brauchen keinen Empfänger.',
   noMatches: 'Kein Empfänger passt zur Suche',
-  save: 'Speichern',
   saved: 'Empfänger gespeichert',
   delete: 'Empfänger löschen',
   deleteQuestion: '{{name}} löschen?',

@@ -71,6 +71,7 @@ export const payments: Translation<typeof english> = {
   },
   fields: {
     recipient: 'An',
+    source: 'Von',
     payee: 'Empfänger',
     sourceAccount: 'Von Konto',
     executionDate: 'Ausführung am',
@@ -90,13 +91,11 @@ export const payments: Translation<typeof english> = {
     approvedBy: 'Freigegeben von',
     processorRef: 'Bankreferenz',
   },
-  today: 'Heute',
   noFee: 'Kostenlos',
-  available: '{{amount}} verfügbar',
   rateDate: 'Kurs vom {{date}}',
   staleRateDate: 'indikativ, veraltet: {{date}}',
   actions: {
-    pay: 'Bezahlen',
+    pay: 'Zahlen',
     payAmount: '{{amount}} bezahlen',
     review: 'Prüfen',
     saveDraft: 'Entwurf speichern',
@@ -108,10 +107,10 @@ export const payments: Translation<typeof english> = {
     remittanceAdvice: 'Zahlungsavis (PDF)',
     viewDetails: 'Details anzeigen',
     viewRun: 'Ganzen Zahllauf anzeigen',
-    done: 'Fertig',
   },
   payInvoices: {
     title: 'Rechnungen bezahlen',
+    conversionHint: 'Abbuchung ca. {{debit}} inkl. {{fee}} Gebühr',
     dueOn: 'Fällig am {{date}}',
     payPart: 'Teilbetrag für {{number}} zahlen',
     payInFull: '{{number}} vollständig zahlen',
@@ -137,7 +136,6 @@ export const payments: Translation<typeof english> = {
     noApprover:
       'Eine zweite Person muss freigeben, doch in Ihrem Unternehmen ist sonst niemand dazu berechtigt. Die Bank kann jemanden hinzufügen oder Ihr Limit erhöhen. Speichern Sie einen Entwurf für später.',
     lostDiscount: 'Mit diesem Datum verlieren Sie {{amount}} Skonto. Zahlen Sie heute, um es zu behalten.',
-    unavailable: 'Es gibt keine Zahlung zu prüfen',
   },
   verification: {
     match: 'Der Name passt zum Konto',

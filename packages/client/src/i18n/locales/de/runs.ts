@@ -18,8 +18,6 @@ export const runs: Translation<typeof english> = {
   dueLeftOut_one: '{{count}} fällige Rechnung passt nicht in diesen Zahllauf.',
   dueLeftOut_other: '{{count}} fällige Rechnungen passen nicht in diesen Zahllauf.',
   resetSelection: 'Vorschlag übernehmen',
-  suggested: 'Vorgeschlagen',
-  notSuggested: 'Nicht vorgeschlagen',
   selectInvoice: '{{number}} auswählen',
   empty: 'Nichts zu bezahlen',
   emptyHint: 'Neue Rechnungen erscheinen hier, sobald der Lieferant sie sendet.',

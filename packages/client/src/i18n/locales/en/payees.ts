@@ -7,7 +7,6 @@ export const payees = {
   empty: 'No payees yet',
   emptyHint: 'Add the people and companies you pay. Supplier invoices need no payee.',
   noMatches: 'No payee matches your search',
-  save: 'Save',
   saved: 'Payee saved',
   delete: 'Delete payee',
   deleteQuestion: 'Delete {{name}}?',

@@ -68,6 +68,7 @@ export const payments = {
   },
   fields: {
     recipient: 'To',
+    source: 'From',
     payee: 'Payee',
     sourceAccount: 'Pay from',
     executionDate: 'Execution date',
@@ -87,9 +88,7 @@ export const payments = {
     approvedBy: 'Approved by',
     processorRef: 'Bank reference',
   },
-  today: 'Today',
   noFee: 'Free',
-  available: '{{amount}} available',
   rateDate: 'Rate of {{date}}',
   staleRateDate: 'indicative, dated {{date}}',
   actions: {
@@ -105,10 +104,10 @@ export const payments = {
     remittanceAdvice: 'Remittance advice (PDF)',
     viewDetails: 'View details',
     viewRun: 'View the whole run',
-    done: 'Done',
   },
   payInvoices: {
     title: 'Pay invoices',
+    conversionHint: 'Debits about {{debit}}, including a fee of {{fee}}',
     dueOn: 'Due {{date}}',
     payPart: 'Pay part of {{number}}',
     payInFull: 'Pay {{number}} in full',
@@ -134,7 +133,6 @@ export const payments = {
     noApprover:
       "It needs a second person's approval, and your business has no other approver. The bank can add one or raise your limit. Save a draft to send it later.",
     lostDiscount: 'This date loses {{amount}} in discounts. Pay today to keep it.',
-    unavailable: 'There is no payment to review',
   },
   verification: {
     match: 'The name matches the account',

@@ -14,8 +14,6 @@ export const runs = {
   dueLeftOut_one: '{{count}} invoice is due but does not fit this run.',
   dueLeftOut_other: '{{count}} invoices are due but do not fit this run.',
   resetSelection: 'Use the suggestion',
-  suggested: 'Suggested',
-  notSuggested: 'Not suggested',
   selectInvoice: 'Select {{number}}',
   empty: 'Nothing to pay',
   emptyHint: 'New invoices appear here as the supplier sends them.',

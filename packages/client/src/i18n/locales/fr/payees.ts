@@ -10,7 +10,6 @@ export const payees: Translation<typeof english> = {
   empty: 'Aucun bénéficiaire pour le moment',
   emptyHint: 'Ajoutez les personnes et entreprises que vous payez. Les factures du fournisseur n’en ont pas besoin.',
   noMatches: 'Aucun bénéficiaire ne correspond',
-  save: 'Enregistrer',
   saved: 'Bénéficiaire enregistré',
   delete: 'Supprimer le bénéficiaire',
   deleteQuestion: 'Supprimer {{name}}\u00a0?',

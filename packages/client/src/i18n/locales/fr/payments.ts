@@ -71,6 +71,7 @@ export const payments: Translation<typeof english> = {
   },
   fields: {
     recipient: 'Bénéficiaire',
+    source: 'Compte débité',
     payee: 'Bénéficiaire',
     sourceAccount: 'Compte à débiter',
     executionDate: 'Date d’exécution',
@@ -90,9 +91,7 @@ export const payments: Translation<typeof english> = {
     approvedBy: 'Validé par',
     processorRef: 'Référence bancaire',
   },
-  today: 'Aujourd’hui',
   noFee: 'Gratuit',
-  available: '{{amount}} disponibles',
   rateDate: 'Taux du {{date}}',
   staleRateDate: 'indicatif, ancien\u00a0: {{date}}',
   actions: {
@@ -108,10 +107,10 @@ export const payments: Translation<typeof english> = {
     remittanceAdvice: 'Avis de paiement (PDF)',
     viewDetails: 'Voir le détail',
     viewRun: 'Voir tout le lot',
-    done: 'Terminé',
   },
   payInvoices: {
     title: 'Payer des factures',
+    conversionHint: 'Débit d’environ {{debit}}, dont {{fee}} de frais',
     dueOn: 'Échéance le {{date}}',
     payPart: 'Payer une partie de {{number}}',
     payInFull: 'Payer {{number}} en totalité',
@@ -137,7 +136,6 @@ export const payments: Translation<typeof english> = {
     noApprover:
       'Une seconde personne doit le valider, mais votre entreprise n’a pas d’autre valideur. La banque peut en ajouter un ou relever votre plafond. Enregistrez un brouillon pour l’envoyer plus tard.',
     lostDiscount: 'Cette date vous fait perdre {{amount}} d’escompte. Payez aujourd’hui pour le conserver.',
-    unavailable: 'Aucun paiement à vérifier',
   },
   verification: {
     match: 'Le nom correspond au compte',

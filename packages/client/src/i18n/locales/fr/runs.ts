@@ -17,8 +17,6 @@ export const runs: Translation<typeof english> = {
   dueLeftOut_one: '{{count}} facture à échéance ne tient pas dans ce lot.',
   dueLeftOut_other: '{{count}} factures à échéance ne tiennent pas dans ce lot.',
   resetSelection: 'Reprendre la suggestion',
-  suggested: 'Suggérées',
-  notSuggested: 'Non suggérées',
   selectInvoice: 'Sélectionner {{number}}',
   empty: 'Rien à payer',
   emptyHint: 'Les nouvelles factures apparaissent ici dès que le fournisseur les envoie.',
