@@ -4,7 +4,7 @@ import { useProfile } from '@bank/client/session';
 import type { InvoiceSummary } from '@bank/contract';
 import { findInvoiceBlock, INVOICE_TABS, type InvoiceTab } from '@bank/domain';
 import { FileText, ListChecks, SearchX } from 'lucide-react';
-import { useState, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { useLocation, useParams } from 'wouter';
 import { LinkButton } from '../../ui/Button';
 import { PillGroup } from '../../ui/Choices';
@@ -40,6 +40,7 @@ export function InvoicesPage() {
   const selection = useSelectionContext();
   const { invoicesById } = useSyncExternalStore(selection.store.subscribe, selection.store.getState);
   const tab = isSearching ? null : tabParam.value;
+  const columns = useMemo(() => createInvoiceColumns(presentation, tab === 'paid'), [presentation, tab]);
 
   function changeTab(nextTab: InvoiceTab): void {
     setSearchText('');
@@ -76,7 +77,7 @@ export function InvoicesPage() {
         key={tab}
         label={t('common.sections.invoices')}
         query={query}
-        columns={createInvoiceColumns(presentation, tab === 'paid')}
+        columns={columns}
         getRowId={({ id }) => id}
         sort={sort ?? getDefaultSort(tab)}
         onSortChange={setSort}

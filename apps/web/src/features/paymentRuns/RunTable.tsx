@@ -1,14 +1,14 @@
 import { describeRunReason, type PaymentRunForm, type RunRow } from '@bank/client/paymentRuns';
-import { usePresentation } from '@bank/client/presentation';
+import { usePresentation, type Presentation } from '@bank/client/presentation';
+import { useMemo } from 'react';
 import { AmountText } from '../../ui/AmountText';
 import type { Column } from '../../ui/table/columns';
 import { DataTable } from '../../ui/table/DataTable';
 import { CellNote, Text } from '../../ui/Text';
 
-export function RunTable({ form }: { form: PaymentRunForm }) {
-  const presentation = usePresentation();
+function createRunColumns(presentation: Presentation): Column<RunRow>[] {
   const { t } = presentation;
-  const columns: Column<RunRow>[] = [
+  return [
     {
       header: t('invoices.invoice'),
       width: 7,
@@ -34,6 +34,12 @@ export function RunTable({ form }: { form: PaymentRunForm }) {
       renderCell: ({ amountDue }) => <AmountText amount={amountDue} variant="strong" />,
     },
   ];
+}
+
+export function RunTable({ form }: { form: PaymentRunForm }) {
+  const presentation = usePresentation();
+  const { t } = presentation;
+  const columns = useMemo(() => createRunColumns(presentation), [presentation]);
   return (
     <DataTable
       label={t('common.sections.invoices')}

@@ -1,8 +1,8 @@
 import type { FetchStatus } from '@tanstack/react-query';
-import { Fragment, useEffect, useRef, type MouseEvent } from 'react';
+import { Fragment, useEffect, useMemo, useRef, type MouseEvent } from 'react';
 import { Spinner } from '../Button';
 import { Checkbox } from './Checkbox';
-import { selectVisibleColumns, sumColumnWidths, type Sort } from './columns';
+import { selectVisibleColumns, sumColumnWidths, type Column, type Sort } from './columns';
 import styles from './DataTable.module.css';
 import { TableHeader, type TableHeaderProps } from './TableHeader';
 import { useRowInteraction, type RowInteractionOptions } from './useRowInteraction';
@@ -38,6 +38,19 @@ function SpacerRow({ height }: { height: number }) {
   );
 }
 
+/** With stable `columns`, a change of selection or scroll position renders no cell again. */
+function RowCells<Row>({ row, columns }: { row: Row; columns: readonly Column<Row, string>[] }) {
+  return useMemo(
+    () =>
+      columns.map(({ header, align, renderCell }) => (
+        <td key={header} data-align={align}>
+          {renderCell(row)}
+        </td>
+      )),
+    [row, columns],
+  );
+}
+
 function setTooltipIfTruncated({ target }: MouseEvent): void {
   const cell = target instanceof Element ? target.closest('td') : null;
   if (cell) cell.title = cell.scrollWidth > cell.clientWidth ? cell.innerText : '';
@@ -49,7 +62,8 @@ export function DataTable<Row, SortKey extends string = never>(props: DataTableP
   const { activeIndex, setActiveRowId, toggleRow, handleRowKeyDown } = useRowInteraction(props, containerRef);
   const { virtualRows, trailingGap } = useVirtualRows(containerRef, rows.length, activeIndex);
   const checkboxWidth = selection ? ROW_HEIGHT : 0;
-  const columns = selectVisibleColumns(props.columns, useElementWidth(containerRef) - checkboxWidth);
+  const availableWidth = useElementWidth(containerRef) - checkboxWidth;
+  const columns = useMemo(() => selectVisibleColumns(props.columns, availableWidth), [props.columns, availableWidth]);
 
   const isNearEnd = (virtualRows.at(-1)?.index ?? 0) >= rows.length - PREFETCH_ROW_COUNT;
   const canFetch = pagination?.hasNextPage && pagination.fetchStatus === 'idle' && !pagination.isError;
@@ -87,11 +101,7 @@ export function DataTable<Row, SortKey extends string = never>(props: DataTableP
             />
           </td>
         )}
-        {columns.map(({ header, align, renderCell }) => (
-          <td key={header} data-align={align}>
-            {renderCell(row)}
-          </td>
-        ))}
+        <RowCells row={row} columns={columns} />
       </tr>
     );
   }

@@ -1,6 +1,5 @@
 import { useTranslation } from '@bank/client/i18n';
 import { ArrowDown, ArrowUp, ChevronsUpDown } from 'lucide-react';
-import { useMemo } from 'react';
 import { Checkbox } from './Checkbox';
 import { sumColumnWidths, type Column, type Sort } from './columns';
 import styles from './DataTable.module.css';
@@ -22,17 +21,14 @@ export interface TableHeaderProps<Row, SortKey extends string> {
 
 function SelectAllCheckbox<Row>({ rows, selection }: { rows: readonly Row[]; selection: RowSelection<Row> }) {
   const { t } = useTranslation();
-  const { selectableRows, selectedRows } = useMemo(
-    () => ({ selectableRows: rows.filter(selection.isSelectable), selectedRows: rows.filter(selection.isSelected) }),
-    [rows, selection],
-  );
-  const hasSelection = selectedRows.length > 0;
+  const { isSelected, isSelectable, setSelected } = selection;
+  const hasSelection = rows.some(isSelected);
   return (
     <Checkbox
       label={t('desktop.table.selectAll')}
-      state={hasSelection && selectedRows.length < selectableRows.length ? 'mixed' : hasSelection}
-      isDisabled={selectableRows.length === 0}
-      onToggle={() => selection.setSelected(hasSelection ? selectedRows : selectableRows, !hasSelection)}
+      state={hasSelection && rows.some((row) => isSelectable(row) && !isSelected(row)) ? 'mixed' : hasSelection}
+      isDisabled={!rows.some(isSelectable)}
+      onToggle={() => setSelected(rows.filter(hasSelection ? isSelected : isSelectable), !hasSelection)}
     />
   );
 }

@@ -26,6 +26,7 @@ export function useElementWidth(elementRef: RefObject<HTMLElement | null>): numb
 /** Returns the rows to render, each with the height in pixels of the unrendered rows before it. */
 export function useVirtualRows(containerRef: RefObject<HTMLElement | null>, rowCount: number, activeIndex: number) {
   const [rowHeight] = useState(() => ROW_HEIGHT * getRootFontSize());
+  // eslint-disable-next-line react-hooks/incompatible-library -- The build does not use React Compiler.
   const virtualizer = useVirtualizer({
     count: rowCount,
     getScrollElement: () => containerRef.current,
