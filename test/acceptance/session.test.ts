@@ -3,13 +3,28 @@ import { createFirm } from '../factories/firm';
 import { issueInvoice } from '../factories/invoices';
 import { signInOnPhone } from '../factories/phone';
 import { createSoleUser } from '../factories/users';
-import { enterPin, expect, expectNoAxeViolations, getButton, test } from './support/fixtures';
+import {
+  enterPin,
+  expect,
+  expectNoAxeViolations,
+  getButton,
+  submitPassword,
+  submitSmsCode,
+  test,
+} from './support/fixtures';
 
 function setVisibilityState(page, visibilityState) {
   return page.evaluate((value) => {
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, visibilityState);
+}
+
+function countCachedAccountFiles(page) {
+  return page.evaluate(async () => {
+    const fileLists = await Promise.all((await caches.keys()).map(async (name) => (await caches.open(name)).keys()));
+    return fileLists.flat().filter(({ url }) => url.endsWith('listAccounts')).length;
+  });
 }
 
 test('typed input survives the background and the idle timeout', async ({ server, openSignedInPhone }) => {
@@ -74,4 +89,28 @@ test('a rooted phone shows a warning and blocks payments', async ({ server, open
 
   await expect(page.getByText('Blocked on a rooted or jailbroken phone')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Pay/ })).toBeDisabled();
+});
+
+test('two tabs are two phones, and each restarts from its own cache while the server is unreachable', async ({
+  server,
+  openSignedInPhone,
+}) => {
+  const [firm, otherFirm] = await Promise.all(
+    [111_111, 222_222].map((EUR) => createFirm(server, { balances: { EUR } })),
+  );
+  const page = await openSignedInPhone(firm.owner);
+  const otherPage = await page.context().newPage();
+  await otherPage.goto('/');
+  await submitPassword(otherPage, otherFirm.owner);
+  await submitSmsCode(otherPage, server, otherFirm.owner);
+  await expect.poll(() => countCachedAccountFiles(page)).toBe(2);
+
+  await page.context().route(/\/(api|auth)\//, (route) => route.abort());
+  await Promise.all([page.reload(), otherPage.reload()]);
+
+  await expect(page.getByTestId('widget-balances')).toContainText('€1,111.11');
+  await expect(otherPage.getByTestId('widget-balances')).toContainText('€2,222.22');
+  await expect(page.getByText(/as of \d/)).toBeVisible();
+  await page.context().unrouteAll();
+  await expect(page.getByText(/as of \d/)).toBeHidden();
 });

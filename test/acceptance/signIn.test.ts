@@ -60,7 +60,8 @@ test('a failed SMS can be sent again after 60 seconds', async ({ server, openPho
   } finally {
     server.smsSender.isFailing = false;
   }
-  await expect(page.getByRole('button', { name: 'New code in' })).toBeDisabled();
+  await expect(page.getByText('New code in')).toBeVisible();
+  await expect(getButton(page, 'Send a new code')).toBeHidden();
 
   server.clock.advanceSeconds(60);
   await page.clock.fastForward('01:00');

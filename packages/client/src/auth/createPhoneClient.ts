@@ -80,6 +80,8 @@ export function createPhoneClient({ apiUrl, adapters }: { apiUrl: string; adapte
   }
 
   async function resumeSession(profile: Profile, lastActivityAt: number, clockOffsetMs: number): Promise<void> {
+    // A mutation of the previous user may have written its result after that session ended.
+    core.queryClient.clear();
     userCache = await openUserCache(adapters, core.queryClient, profile.user.id);
     core.beginSession({ profile, userStorage: userCache.userStorage, lastActivityAt, clockOffsetMs });
   }

@@ -32,6 +32,7 @@ export function createDesktopClient(options: { apiUrl: string; adapters: Platfor
     if (!profile) throw new Error('the session cookie is missing or invalid');
     const userStorage = storagesByUserId.get(profile.user.id) ?? createMemoryUserStorage();
     storagesByUserId.set(profile.user.id, userStorage);
+    core.queryClient.clear();
     core.beginSession({ profile, userStorage });
   }
 

@@ -13,4 +13,4 @@ export function SignInHeading({ title, message }: { title: string; message: stri
   );
 }
 
-const styles = StyleSheet.create({ heading: { gap: spacing.sm, marginTop: spacing.lg, marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ heading: { gap: spacing.xs, marginBottom: spacing.xs } });

@@ -7,6 +7,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { Button, Notice, Screen, TextField } from '../../ui';
+import { BrandMark } from '../session/BrandMark';
 import { usePendingRoute } from '../session/PendingRouteProvider';
 import { RootedWarning } from '../session/RootedWarning';
 import { credentialInputProps } from './credentialInputProps';
@@ -32,6 +33,7 @@ export function SignInScreen() {
 
   return (
     <Screen title={t('common.appName')} hasBackButton={false} actions={<LanguageButton />}>
+      <BrandMark size={48} />
       <SignInHeading title={t(isLinked ? 'auth.welcomeBack' : 'auth.welcome')} message={t('auth.intro')} />
       <RootedWarning />
       <View style={styles.group}>

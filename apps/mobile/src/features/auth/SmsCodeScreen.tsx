@@ -26,7 +26,6 @@ export function SmsCodeScreen({ step }: { step: SmsStep }) {
 
   const phone = sms.maskedPhone.replaceAll(' ', '\u00a0');
   const sentMessage = t('auth.sms.sent', { phone, length: SMS_CODE_LENGTH, minutes: SMS_CODE_LIFETIME_SECONDS / 60 });
-  const isResendBlocked = sms.resendSeconds > 0;
   const confirmButton = (
     <Button
       label={t('common.confirm')}
@@ -51,15 +50,13 @@ export function SmsCodeScreen({ step }: { step: SmsStep }) {
         style={styles.codeInput}
       />
       {sms.formError ? <Notice tone="danger" message={sms.formError} /> : null}
-      <Button
-        label={
-          isResendBlocked ? t('auth.sms.resendIn', { time: formatCountdown(sms.resendSeconds) }) : t('auth.sms.resend')
-        }
-        variant={isResendBlocked ? 'plain' : 'secondary'}
-        isDisabled={isResendBlocked}
-        isLoading={sms.isResending}
-        onPress={sms.resendCode}
-      />
+      {sms.resendSeconds > 0 ? (
+        <Text variant="secondary" color="textMuted" align="center" isTabular>
+          {t('auth.sms.resendIn', { time: formatCountdown(sms.resendSeconds) })}
+        </Text>
+      ) : (
+        <Button label={t('auth.sms.resend')} variant="secondary" isLoading={sms.isResending} onPress={sms.resendCode} />
+      )}
     </Screen>
   );
 }

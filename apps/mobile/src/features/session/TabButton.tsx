@@ -21,7 +21,6 @@ export function TabButton({ label, icon, count, isSelected, onPress }: TabButton
     <Pressable
       role="tab"
       aria-selected={isSelected}
-      aria-label={count > 0 ? `${label}, ${count}` : label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
@@ -29,17 +28,17 @@ export function TabButton({ label, icon, count, isSelected, onPress }: TabButton
     >
       <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
         <Icon icon={icon} color={color} size={22} />
-        {count > 0 && (
-          <View style={styles.badge}>
-            <Text variant="caption" weight="semibold" color="onAccent" align="center" allowFontScaling={false}>
-              {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
-            </Text>
-          </View>
-        )}
       </View>
       <Text variant="caption" weight="medium" color={color} numberOfLines={1} allowFontScaling={false}>
         {label}
       </Text>
+      {count > 0 && (
+        <View style={styles.badge}>
+          <Text variant="caption" weight="semibold" color="onAccent" align="center" allowFontScaling={false}>
+            {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+          </Text>
+        </View>
+      )}
     </Pressable>
   );
 }
@@ -51,8 +50,9 @@ const useStyles = createStylesHook((colors) => ({
   selectedIndicator: { backgroundColor: colors.panelPressed },
   badge: {
     position: 'absolute',
-    top: -spacing.xs,
-    left: 28,
+    top: spacing.xs,
+    left: '50%',
+    marginLeft: 2,
     minWidth: 20,
     paddingHorizontal: spacing.xs,
     borderWidth: 2,

@@ -20,7 +20,7 @@ export function createPendingRoute({ store, recordActivity }: Client) {
   return {
     /** The router opens a link by itself while the user is signed in. */
     handleLink: (url: string | null): void => {
-      if (url === null) return;
+      if (!url) return;
       // A link can arrive before the idle timer notices a timeout that passed in the background.
       recordActivity();
       const href = url.replace(LINK_ORIGIN_PATTERN, '/');

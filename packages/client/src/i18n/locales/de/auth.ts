@@ -5,7 +5,7 @@ export const auth: Translation<typeof english> = {
   signIn: 'Anmelden',
   welcome: 'Willkommen',
   welcomeBack: 'Willkommen zurück',
-  intro: 'Melden Sie sich bei Ihrem Geschäftskonto an.',
+  intro: 'Hier geht es zu Ihrem Geschäftskonto.',
   username: 'Benutzername',
   password: 'Passwort',
   newPassword: 'Neues Passwort',

@@ -3,8 +3,8 @@ import type { settings as english } from '../en/settings';
 
 export const settings: Translation<typeof english> = {
   roles: {
-    payer: 'Zahlungsberechtigt',
-    approver: 'Freigabeberechtigt',
+    payer: 'Zahlen',
+    approver: 'Freigeben',
   },
   approvalLimit: 'Zahlt bis {{amount}} ohne Freigabe',
   preferences: 'Persönliche Einstellungen',

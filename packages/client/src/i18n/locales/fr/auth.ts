@@ -5,7 +5,7 @@ export const auth: Translation<typeof english> = {
   signIn: 'Se connecter',
   welcome: 'Bienvenue',
   welcomeBack: 'Bon retour',
-  intro: 'Connectez-vous à votre compte professionnel.',
+  intro: 'Accédez à votre compte professionnel.',
   username: 'Identifiant',
   password: 'Mot de passe',
   newPassword: 'Nouveau mot de passe',
