@@ -1,2 +1,3 @@
+export { useDiscardOnLeave } from './useDiscardOnLeave';
 export { useResultToasts } from './useResultToasts';
 export { useRetainedValues } from './useRetainedValues';

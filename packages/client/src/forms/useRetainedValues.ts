@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import * as v from 'valibot';
-import { useClient, useUserStorage } from '../session';
+import { useUserStorage } from '../session';
+import { useDiscardOnLeave } from './useDiscardOnLeave';
 
 interface RetainedValuesOptions<Values> {
   /** Holds the values of the last edited form only. */
@@ -18,7 +19,6 @@ export function useRetainedValues<Values extends object>({
   schema,
   createValues,
 }: RetainedValuesOptions<Values>) {
-  const { store } = useClient();
   const { drafts } = useUserStorage();
   const [initialValues] = useState(() => {
     const stored = v.safeParse(v.tuple([v.literal(formId), schema]), drafts.getItem(storageKey));
@@ -31,13 +31,10 @@ export function useRetainedValues<Values extends object>({
     if (values !== initialValues) drafts.setItem(storageKey, [formId, values]).catch(() => undefined);
   }, [drafts, storageKey, formId, values, initialValues]);
 
-  useEffect(() => {
-    const { epoch } = store.getState();
-    return () => {
-      if (store.getState().epoch === epoch) drafts.removeItem(storageKey).catch(() => undefined);
-    };
-  }, [store, drafts, storageKey]);
+  useDiscardOnLeave(storageKey);
 
-  const updateValues = (changes: Partial<Values>) => setValues((current) => ({ ...current, ...changes }));
+  const updateValues = useCallback((changes: Partial<Values> | ((current: Values) => Partial<Values>)) => {
+    setValues((current) => ({ ...current, ...(typeof changes === 'function' ? changes(current) : changes) }));
+  }, []);
   return [values, updateValues] as const;
 }

@@ -1,6 +1,6 @@
 import { addDays, BASE_CURRENCY, parseNonNegativeAmount } from '@bank/domain';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import * as v from 'valibot';
 import { useApi } from '../api';
 import { useRetainedValues } from '../forms';
@@ -97,10 +97,13 @@ export function usePaymentRunForm({ currency: preferredCurrency, template = null
         }
       : null;
 
-  function setSelected(changedRows: readonly RunRow[], isSelected: boolean): void {
-    const changes = Object.fromEntries(changedRows.map(({ invoice }) => [invoice.id, isSelected]));
-    updateValues({ overrides: { ...values.overrides, ...changes } });
-  }
+  const setSelected = useCallback(
+    (changedRows: readonly RunRow[], isSelected: boolean) => {
+      const changes = Object.fromEntries(changedRows.map(({ invoice }) => [invoice.id, isSelected]));
+      updateValues(({ overrides }) => ({ overrides: { ...overrides, ...changes } }));
+    },
+    [updateValues],
+  );
 
   return {
     query,

@@ -36,6 +36,6 @@ export {
   usePaymentList,
   useSaveDraft,
 } from './usePayments';
-export { usePreparedOrder } from './usePreparedOrder';
+export { usePreparedOrder, usePrepareOrder } from './usePreparedOrder';
 export { useSubmissionRecovery } from './useSubmissionRecovery';
 export { useTransferForm, type TransferForm } from './useTransferForm';

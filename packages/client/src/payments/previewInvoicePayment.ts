@@ -92,7 +92,19 @@ export function previewInvoicePayment(input: InvoicePaymentInput): InvoicePaymen
   const payableLines = lines.filter(({ blockCode }) => !blockCode);
   const total = sumSingleCurrency(payableLines.map((line) => line.amount ?? line.amountDue));
   const discount = sumSingleCurrency(payableLines.filter((line) => !line.remainder).map((line) => line.discount));
-  const incompletePreview = { ...EMPTY_PREVIEW, lines, total, discount, lostDiscount: null };
+  // A typed amount that would settle the invoice today loses the discount too; a smaller one never had it.
+  const lostDiscounts = payableLines
+    .filter(
+      ({ invoice, amount }) => !amount || amount.minorUnits >= calculateAmountDue(invoice, today).amountDue.minorUnits,
+    )
+    .map(({ invoice }) => calculateLostDiscount(invoice, today, executionDate));
+  const incompletePreview = {
+    ...EMPTY_PREVIEW,
+    lines,
+    total,
+    discount,
+    lostDiscount: sumSingleCurrency(lostDiscounts),
+  };
   if (lines.length === 0) return { ...incompletePreview, errorCode: 'NO_INVOICES_SELECTED' };
   const errorCode = lines.find((line) => line.amountErrorCode)?.amountErrorCode ?? null;
   if (errorCode || !sourceAccount || supplier === undefined) return { ...incompletePreview, errorCode };
@@ -109,15 +121,5 @@ export function previewInvoicePayment(input: InvoicePaymentInput): InvoicePaymen
     quoteInvoices(instruction, invoices, supplier, context),
     sourceAccount,
   );
-  // A typed amount that would settle the invoice today loses the discount too; a smaller one never had it.
-  const lostDiscounts = lines
-    .filter(
-      ({ invoice, amount }) => !amount || amount.minorUnits >= calculateAmountDue(invoice, today).amountDue.minorUnits,
-    )
-    .map(({ invoice }) => calculateLostDiscount(invoice, today, executionDate));
-  return {
-    ...incompletePreview,
-    ...preview,
-    lostDiscount: preview.quote && sumMoney(lostDiscounts, preview.quote.total.currency),
-  };
+  return { ...incompletePreview, ...preview };
 }

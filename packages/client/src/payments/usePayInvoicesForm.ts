@@ -1,4 +1,5 @@
 import { findSupplierAccount, isApprovalRequired } from '@bank/domain';
+import { useCallback } from 'react';
 import * as v from 'valibot';
 import type { TonedLabel } from '../design';
 import { useRetainedValues } from '../forms';
@@ -51,6 +52,17 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
     },
   });
 
+  /** Null pays the invoice in full. */
+  const setAmountText = useCallback(
+    (invoiceId: string, amountText: string | null) =>
+      updateValues(({ amountTexts }) => ({ amountTexts: { ...amountTexts, [invoiceId]: amountText } })),
+    [updateValues],
+  );
+  const removeInvoice = useCallback(
+    (invoiceId: string) => updateValues(({ removedIds }) => ({ removedIds: [...removedIds, invoiceId] })),
+    [updateValues],
+  );
+
   const query = useSelectedInvoices(values.invoiceIds);
   const invoices = values.invoiceIds
     .filter((invoiceId) => !values.removedIds.includes(invoiceId))
@@ -89,8 +101,8 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
     hasTypedInput: preview.lines.some(({ amountText }) => amountText),
     notices: compactItems<NoticeContent>([
       lostDiscount && describeLostDiscount(presentation, lostDiscount),
-      quote &&
-        isApprovalRequired(user, quote.total, pricing.rates) && {
+      total &&
+        isApprovalRequired(user, total, pricing.rates) && {
           tone: 'neutral',
           title: t('payments.review.approvalTitle'),
           message: t('payments.review.approvalByAnyone'),
@@ -101,9 +113,7 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
       reference !== undefined && { label: t('payments.fields.reference'), value: reference },
     ]),
     chargeItems: quote ? describeQuote(presentation, quote) : [],
-    /** Null pays the invoice in full. */
-    setAmountText: (invoiceId: string, amountText: string | null) =>
-      updateValues({ amountTexts: { ...values.amountTexts, [invoiceId]: amountText } }),
-    removeInvoice: (invoiceId: string) => updateValues({ removedIds: [...values.removedIds, invoiceId] }),
+    setAmountText,
+    removeInvoice,
   };
 }

@@ -48,4 +48,4 @@ export function PayeeFields({ form: { values, updateValues, getFieldProps, hasCl
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.xs } });
+const styles = StyleSheet.create({ fields: { gap: spacing.sm } });

@@ -38,13 +38,7 @@ function RunForm({ template }: { template: OrderTemplate | null }) {
         query={form.query}
         items={form.rows}
         getKey={({ invoice }) => invoice.id}
-        renderItem={(row) => (
-          <RunInvoiceRow
-            row={row}
-            isSelected={form.isSelected(row)}
-            onChange={(isSelected) => form.setSelected([row], isSelected)}
-          />
-        )}
+        renderItem={(row) => <RunInvoiceRow row={row} isSelected={form.isSelected(row)} onChange={form.setSelected} />}
         header={
           <>
             <RunSettings form={form} />

@@ -1,15 +1,16 @@
 import { describeRunReason, type RunRow } from '@bank/client/paymentRuns';
 import { usePresentation } from '@bank/client/presentation';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { Checkbox, ListRow, Text } from '../../ui';
 
 interface RunInvoiceRowProps {
   row: RunRow;
   isSelected: boolean;
-  onChange: (isSelected: boolean) => void;
+  onChange: (rows: readonly RunRow[], isSelected: boolean) => void;
 }
 
-export function RunInvoiceRow({ row, isSelected, onChange }: RunInvoiceRowProps) {
+export const RunInvoiceRow = memo(function RunInvoiceRow({ row, isSelected, onChange }: RunInvoiceRowProps) {
   const presentation = usePresentation();
   const { id, number } = row.invoice;
   const { label, tone } = describeRunReason(presentation, row);
@@ -23,7 +24,7 @@ export function RunInvoiceRow({ row, isSelected, onChange }: RunInvoiceRowProps)
           label={presentation.t('runs.selectInvoice', { number })}
           isChecked={isSelected}
           isDisabled={!row.isSelectable}
-          onChange={onChange}
+          onChange={(isChecked) => onChange([row], isChecked)}
         />
       }
     >
@@ -32,4 +33,4 @@ export function RunInvoiceRow({ row, isSelected, onChange }: RunInvoiceRowProps)
       </Text>
     </ListRow>
   );
-}
+});

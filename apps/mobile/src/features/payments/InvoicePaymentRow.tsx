@@ -5,28 +5,29 @@ import { usePresentation } from '@bank/client/presentation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AmountField, IconButton, ListRow, SplitLine, Text } from '../../ui';
 import { DiscountText } from './DiscountText';
 
 interface InvoicePaymentRowProps {
   line: InvoicePaymentLine;
-  onChangeAmount: (amountText: string | null) => void;
-  onRemove: () => void;
+  onChangeAmount: (invoiceId: string, amountText: string | null) => void;
+  onRemove: (invoiceId: string) => void;
 }
 
-export function InvoicePaymentRow({ line, onChangeAmount, onRemove }: InvoicePaymentRowProps) {
+function LineContent({ line, onChangeAmount, onRemove }: InvoicePaymentRowProps) {
   const { t, format } = usePresentation();
   const getErrorMessage = useErrorMessage();
   const { invoice, amountDue, amountText, amountErrorCode, discount, remainder } = line;
-  const { number } = invoice;
+  const { id, number } = invoice;
 
   if (line.blockCode) {
     return (
       <ListRow
         title={number}
         trailingControl={
-          <IconButton icon={X} label={t('payments.payInvoices.remove', { number })} onPress={onRemove} />
+          <IconButton icon={X} label={t('payments.payInvoices.remove', { number })} onPress={() => onRemove(id)} />
         }
       >
         <Text variant="secondary" color="danger">
@@ -41,13 +42,13 @@ export function InvoicePaymentRow({ line, onChangeAmount, onRemove }: InvoicePay
       <IconButton
         icon={Pencil}
         label={t('payments.payInvoices.payPart', { number })}
-        onPress={() => onChangeAmount('')}
+        onPress={() => onChangeAmount(id, '')}
       />
     ) : (
       <IconButton
         icon={RotateCcw}
         label={t('payments.payInvoices.payInFull', { number })}
-        onPress={() => onChangeAmount(null)}
+        onPress={() => onChangeAmount(id, null)}
       />
     );
   const remainderKey = discount.minorUnits > 0 ? 'remainderWithoutDiscount' : 'remainder';
@@ -66,7 +67,7 @@ export function InvoicePaymentRow({ line, onChangeAmount, onRemove }: InvoicePay
             label={t('payments.payInvoices.amountFor', { number })}
             currency={amountDue.currency}
             value={amountText}
-            onChangeText={onChangeAmount}
+            onChangeText={(text) => onChangeAmount(id, text)}
             autoFocus={amountText === ''}
             error={amountText && amountErrorCode && getErrorMessage(amountErrorCode)}
             hint={
@@ -80,5 +81,14 @@ export function InvoicePaymentRow({ line, onChangeAmount, onRemove }: InvoicePay
     </>
   );
 }
+
+/** Every keystroke rebuilds all lines. The rest of a line follows from the compared members, and the callbacks are stable. */
+export const InvoicePaymentRow = memo(
+  LineContent,
+  ({ line: previous }, { line: next }) =>
+    previous.invoice === next.invoice &&
+    previous.amountText === next.amountText &&
+    previous.amountDue.minorUnits === next.amountDue.minorUnits,
+);
 
 const styles = StyleSheet.create({ field: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md } });

@@ -1,7 +1,8 @@
+import { spacing } from '@bank/client/design';
 import { useTranslation } from '@bank/client/i18n';
 import { usePayInvoicesForm, type OrderTemplate } from '@bank/client/payments';
 import { useLocalSearchParams } from 'expo-router';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { DetailList, DiscardGuard, Panel, QueryView, Screen } from '../../ui';
 import { InvoicePaymentRow } from './InvoicePaymentRow';
 import { NoticeList } from './NoticeList';
@@ -42,7 +43,7 @@ function PayInvoicesForm({ template }: { template: OrderTemplate | null }) {
         {() => (
           <>
             {headline && <OrderHeadline {...headline} />}
-            <View>
+            <View style={styles.fields}>
               <SourceAccountField form={form} hint={form.conversionHint} />
               <ExecutionDateField form={form} />
             </View>
@@ -52,8 +53,8 @@ function PayInvoicesForm({ template }: { template: OrderTemplate | null }) {
                 <InvoicePaymentRow
                   key={line.invoice.id}
                   line={line}
-                  onChangeAmount={(amountText) => form.setAmountText(line.invoice.id, amountText)}
-                  onRemove={() => form.removeInvoice(line.invoice.id)}
+                  onChangeAmount={form.setAmountText}
+                  onRemove={form.removeInvoice}
                 />
               ))}
             </Panel>
@@ -66,3 +67,6 @@ function PayInvoicesForm({ template }: { template: OrderTemplate | null }) {
     </Screen>
   );
 }
+
+// The reserved error line of the last field already separates it from what follows.
+const styles = StyleSheet.create({ fields: { gap: spacing.xs, marginBottom: -spacing.lg } });

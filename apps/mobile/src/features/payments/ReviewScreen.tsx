@@ -26,8 +26,7 @@ export function ReviewScreen() {
 }
 
 function PreparedOrderReview({ orderId }: { orderId: string | undefined }) {
-  const { findOrder } = usePreparedOrder();
-  const [order] = useState(() => findOrder(orderId));
+  const order = usePreparedOrder(orderId);
   return order ? <OrderReview order={order} isDraft={false} /> : <Redirect href="/payments" />;
 }
 
