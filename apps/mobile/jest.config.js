@@ -1,4 +1,3 @@
-/* global require, module */
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 // Packages that ship only ES modules or untranspiled JSX, in addition to those that jest-expo lists.

@@ -5,7 +5,7 @@ import { useTranslation } from '@bank/client/i18n';
 import { SMS_CODE_LENGTH, SMS_CODE_LIFETIME_SECONDS } from '@bank/domain';
 import { useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet } from 'react-native';
-import { Button, fontFamilies, Notice, Screen, TextField } from '../../ui';
+import { Button, fontFamilies, Notice, Screen, Text, TextField } from '../../ui';
 import { SignInHeading } from './SignInHeading';
 
 /** A step of its form's route, so that the challenge and the new password never enter navigation state. */
