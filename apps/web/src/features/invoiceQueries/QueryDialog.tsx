@@ -28,7 +28,7 @@ export function QueryDialog({ invoice, lineIndex, onClose }: QueryDialogProps) {
     >
       <Form onSubmit={form.sendQuery}>
         <Stack>
-          <Stack gap={4}>
+          <Stack gap={8}>
             <GroupField label={t('queries.form.reason')} error={form.reasonError}>
               <PillGroup
                 label={t('queries.form.reason')}

@@ -38,7 +38,7 @@ export function createInvoiceColumns(presentation: Presentation, isPaidTab: bool
     },
     !isPaidTab && {
       header: t('payments.fields.discount'),
-      width: 12.5,
+      width: 12,
       hideOrder: 3,
       renderCell: (invoice) => {
         const { discount } = describeInvoiceRow(presentation, invoice);
