@@ -7,11 +7,13 @@ import { findInvoiceRows } from '@bank/server/features/invoices/invoiceRows';
 import { findOriginalPdf } from '@bank/server/features/invoices/originalDocuments';
 import { createScope } from '@bank/server/scope';
 import { addDays, calculateAmountDue } from '@bank/domain';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createTestBusiness } from '../factories/users';
+import { createAdminCli, createProductionBuild } from '../support/productionServer';
 import { startTestServer } from '../support/testServer';
-import { readFixture, readJsonFixture } from './fixtures';
+import { getFixturePath, readFixture, readJsonFixture } from './fixtures';
 
+const expectedEntries = Object.entries(readJsonFixture('einvoices/expected.json'));
 const featuresByFile = readJsonFixture('einvoices/features.json');
 
 let server;
@@ -33,7 +35,20 @@ function calculateBestDiscount({ earlyPaymentTerms, payable }) {
   return Math.max(0, ...discounts);
 }
 
-describe.each(Object.entries(readJsonFixture('einvoices/expected.json')))('%s', (fileName, expected) => {
+test('a dry run of the built CLI prints the stated values of every document', async () => {
+  const build = await createProductionBuild();
+  onTestFinished(build.removeBuild);
+  const expectedRecords = expectedEntries.map(([fileName, values]) => ({
+    filePath: getFixturePath(`einvoices/${fileName}`),
+    ...values,
+  }));
+  const filePaths = expectedRecords.map(({ filePath }) => filePath);
+  expect(await createAdminCli(build).readRecords('import-invoices', '--dry-run', ...filePaths)).toEqual(
+    expectedRecords,
+  );
+});
+
+describe.each(expectedEntries)('%s', (fileName, expected) => {
   const content = readFixture(`einvoices/${fileName}`);
 
   test('parses to its stated values', async () => {

@@ -102,6 +102,7 @@ test.each([
   ['a DTD', () => buildUbl().replace('?>', '?><!DOCTYPE Invoice [<!ENTITY a "b">]>'), /DTD/],
   ['deep nesting', () => '<a>'.repeat(100_000), /deeper than 64 levels/],
   ['too many elements', () => `<a>${'<b/>'.repeat(1_100_000)}</a>`, /more than \d+ elements/],
+  ['excessive payment terms', () => buildCii({ termsText: 'x'.repeat(20_001) }), /Description has 20001 characters/],
   ['more than 20 MB', () => Buffer.alloc(MAX_DOCUMENT_BYTES + 1), /limit is 20 MB/],
 ])('refuses %s', (_name, buildContent, message) => expectFormatError(buildContent(), message));
 
@@ -124,9 +125,17 @@ describe('Factur-X', () => {
 
   test('refuses a plain, truncated or encrypted PDF', async () => {
     const attachments = { 'factur-x.xml': buildCii() };
-    await expectFormatError(await buildPdf(), /not an e-invoice/);
+    await expectFormatError(await buildPdf(), /none of the attachments/);
     await expectFormatError((await buildPdf(attachments)).subarray(0, 300), /^PDF is/);
     await expectFormatError(await buildPdf(attachments, (pdf) => pdf.encrypt({ userPassword: 'a' })), /encrypted/);
+  });
+
+  test('a PDF that exhausts the parser is refused, and the one queued behind it is read', async () => {
+    const damagedPdf =
+      '%PDF-1.7\n1 0 obj\n<< /Type /XRef /Size 2000000000 /W [1 1 1] /Length 3 >>\nstream\nabc\nendstream\nendobj\n';
+    const validPdf = await buildPdf({ 'factur-x.xml': buildCii() });
+    const [, values] = await Promise.all([expectFormatError(damagedPdf, /takes more than/), readValues(validPdf)]);
+    expect(values.number).toBe('R-2027-001');
   });
 
   test('refuses an attachment or object stream that inflates past the limit', async () => {

@@ -1,7 +1,7 @@
 import { toCalendarDate, toIsoDate } from '@bank/domain';
 import { findElement, findElements, findTexts } from '../../../xml/findElements';
 import type { XmlElement } from '../../../xml/parseXml';
-import { createFieldError, readDate, readDecimal } from './fields';
+import { assertTextLength, createFieldError, readDate, readDecimal } from './fields';
 import type { DiscountTerm, InvoiceDocument } from './invoiceDocument';
 import { parseSkontoEntries } from './skontoEntries';
 
@@ -47,6 +47,7 @@ export function readCiiPaymentTerms(
   settlement: XmlElement,
   issueDate: string,
 ): Pick<InvoiceDocument, 'dueDate' | 'paymentTermsTexts' | 'discountTerms'> {
+  assertTextLength(settlement, 'SpecifiedTradePaymentTerms/Description');
   const terms = findElements(settlement, 'SpecifiedTradePaymentTerms').map((term) => ({
     dueDate: readCiiDate(term, 'DueDateDateTime'),
     texts: findTexts(term, 'Description'),

@@ -1,55 +1,74 @@
-import { PDFArray, PDFDict, PDFHexString, PDFName, PDFRawStream, PDFString, type PDFObject } from '@cantoo/pdf-lib';
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { MAX_DOCUMENT_BYTES } from '@bank/contract';
 import { FormatError } from '../../../formatError';
-import { BoundedPdfParser, decodeStream } from './pdfStreams';
 
-const ATTACHMENT_NAMES = ['factur-x.xml', 'xrechnung.xml', 'zugferd-invoice.xml'];
+// On a damaged file, pdf-lib can run for minutes or exhaust the heap, so PDFs are parsed in a child process.
+const TIMEOUT_MS = 10_000;
+const MAX_HEAP_MB = 192;
+/** pdf-lib keeps every name and reference that it has parsed. */
+const DOCUMENTS_PER_PROCESS = 100;
+const MAX_REASON_LENGTH = 200;
 
-function getEntry(object: PDFObject | undefined, key: string): PDFObject | undefined {
-  return object instanceof PDFDict ? object.lookup(PDFName.of(key)) : undefined;
-}
+let reusableProcess: { child: ChildProcess; documentCount: number } | undefined;
+let previousRequest: Promise<unknown> = Promise.resolve();
 
-function listDictionaries(array: PDFObject | undefined): PDFDict[] {
-  if (!(array instanceof PDFArray)) return [];
-  return Array.from({ length: array.size() }, (_, index) => array.lookup(index)).filter(
-    (item) => item instanceof PDFDict,
-  );
-}
-
-/** Returns the associated files of PDF/A-3 and the leaves of the EmbeddedFiles name tree. */
-function listFileSpecifications(catalog: PDFObject | undefined): PDFDict[] {
-  // Iterating a Set visits added nodes once each, so a cyclic tree terminates.
-  const nodes = new Set([getEntry(getEntry(catalog, 'Names'), 'EmbeddedFiles')]);
-  for (const node of nodes) for (const child of listDictionaries(getEntry(node, 'Kids'))) nodes.add(child);
-  return [getEntry(catalog, 'AF'), ...[...nodes].map((node) => getEntry(node, 'Names'))].flatMap(listDictionaries);
-}
-
-function hasFileName(specification: PDFDict, fileName: string): boolean {
-  return ['UF', 'F'].some((key) => {
-    const name = getEntry(specification, key);
-    return (name instanceof PDFString || name instanceof PDFHexString) && name.decodeText().toLowerCase() === fileName;
+function acquireProcess(): ChildProcess {
+  if (reusableProcess?.child.connected && reusableProcess.documentCount++ < DOCUMENTS_PER_PROCESS)
+    return reusableProcess.child;
+  stopProcess();
+  const child = fork(fileURLToPath(new URL('./pdfProcess.js', import.meta.url)), {
+    execArgv: [`--max-old-space-size=${MAX_HEAP_MB}`],
+    env: {},
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
+  child.channel?.unref();
+  reusableProcess = { child, documentCount: 1 };
+  return child;
 }
 
-async function readAttachment(content: Uint8Array): Promise<Uint8Array> {
-  const context = await new BoundedPdfParser(content).parseDocument();
-  if (context.trailerInfo.Encrypt) throw new FormatError('PDF is encrypted, which Factur-X does not allow');
-  const specifications = listFileSpecifications(context.lookup(context.trailerInfo.Root));
-  for (const fileName of ATTACHMENT_NAMES) {
-    const streams = getEntry(
-      specifications.find((specification) => hasFileName(specification, fileName)),
-      'EF',
-    );
-    const stream = getEntry(streams, 'F') ?? getEntry(streams, 'UF');
-    if (stream instanceof PDFRawStream) return decodeStream(stream);
+function stopProcess(): void {
+  reusableProcess?.child.kill('SIGKILL');
+  reusableProcess = undefined;
+}
+
+/** Resolves to the XML, or to the reason why there is none. */
+async function requestXml(content: Uint8Array): Promise<unknown> {
+  const child = acquireProcess();
+  child.ref();
+  const listenerController = new AbortController();
+  const { signal } = listenerController;
+  const timer = setTimeout(stopProcess, TIMEOUT_MS);
+  // A send fails only when the child has exited, which the "exit" event reports.
+  child.send({ content, maxByteCount: MAX_DOCUMENT_BYTES }, () => undefined);
+  try {
+    return await Promise.race([
+      once(child, 'message', { signal }).then(([response]: unknown[]) => response),
+      once(child, 'exit', { signal }).then(() => {
+        if (child.exitCode === 1) throw new Error('pdfProcess.js failed with exit code 1');
+        return `parsing it takes more than ${TIMEOUT_MS} ms or ${MAX_HEAP_MB} MB`;
+      }),
+    ]);
+  } finally {
+    clearTimeout(timer);
+    listenerController.abort();
+    // An idle child does not keep its parent alive, and exits when the channel closes.
+    child.unref();
   }
-  throw new FormatError(`PDF is not an e-invoice: it has none of the attachments ${ATTACHMENT_NAMES.join(', ')}`);
 }
 
 /** Returns the XML of a Factur-X or ZUGFeRD PDF. Other attachments are not decoded. */
-export function extractInvoiceXml(content: Uint8Array): Promise<Uint8Array> {
-  return readAttachment(content).catch((error: unknown) => {
-    throw error instanceof FormatError ? error : new FormatError(`PDF is damaged: ${String(error)}`, { cause: error });
-  });
+export async function extractInvoiceXml(content: Uint8Array): Promise<Uint8Array> {
+  const request = previousRequest.then(() => requestXml(content));
+  previousRequest = request.then(
+    () => undefined,
+    () => undefined,
+  );
+  const response = await request;
+  if (response instanceof Uint8Array) return response;
+  throw new FormatError(`PDF is not a readable e-invoice: ${String(response).slice(0, MAX_REASON_LENGTH)}`);
 }
 
 /** PDF readers accept up to 1024 bytes before the header. */

@@ -1,11 +1,13 @@
 import { isIsoDate } from '@bank/domain';
 import { FormatError, quoteValue } from '../../../formatError';
-import { findElement, findElements } from '../../../xml/findElements';
+import { findElement, findElements, findTexts } from '../../../xml/findElements';
 import type { XmlElement } from '../../../xml/parseXml';
 
 const DECIMAL_PATTERN = /^[+-]?(\d{1,30}(\.\d{0,30})?|\.\d{1,30})$/;
 // xs:date, xs:dateTime, and the formats 102, 203, 204 and 205 of UNTDID 2379. A zone never shifts the date.
 const DATE_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:T[\d:.]+|\d{4}|\d{6})?(?:Z|[+-]\d\d:?\d\d)?$/;
+
+const MAX_TEXT_LENGTH = 20_000;
 
 type FieldReader<Value> = (parent: XmlElement, path: string) => Value | null | undefined;
 
@@ -41,6 +43,13 @@ export function requireElement(parent: XmlElement, path: string): XmlElement {
 
 export function readSingleText(parent: XmlElement, path: string): string | null {
   return selectSingleElement(findElements(parent, path), path)?.text ?? null;
+}
+
+/** Refuses excessive free text before it is searched and split. */
+export function assertTextLength(parent: XmlElement, path: string): void {
+  const length = findTexts(parent, path).reduce((total, text) => total + text.length, 0);
+  if (length > MAX_TEXT_LENGTH)
+    throw new FormatError(`${path} has ${length} characters; the limit is ${MAX_TEXT_LENGTH}`);
 }
 
 export function readDecimal(parent: XmlElement, path: string): string | null {

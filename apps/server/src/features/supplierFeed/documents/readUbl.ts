@@ -1,6 +1,7 @@
 import { findElement, findElements, findText, findTexts } from '../../../xml/findElements';
 import type { XmlElement } from '../../../xml/parseXml';
 import {
+  assertTextLength,
   readBoolean,
   readDate,
   readDecimal,
@@ -42,6 +43,7 @@ function readAttachments(reference: XmlElement): DocumentAttachment[] {
 /** Reads a UBL 2 `Invoice` or `CreditNote`. */
 export function readUbl(root: XmlElement): InvoiceDocument {
   const currency = requireField(readSingleText, root, 'DocumentCurrencyCode').toUpperCase();
+  assertTextLength(root, 'PaymentTerms/Note');
   const paymentTermsTexts = findTexts(root, 'PaymentTerms/Note');
   // A top-level line includes the amounts of its sub-lines.
   const lines = findElements(root, `${root.name}Line`).map(readLine);
