@@ -10,7 +10,7 @@ import { describeError } from './describeError';
 import { createMetricsServer } from './http/metrics';
 import { systemClock } from './ports/clock';
 
-/** Longer than the longest call to the bank, so that a running dispatch can record its result. */
+/** Longer than a request to the bank, so that a running dispatch can record its result. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 async function startProductionServer(): Promise<void> {

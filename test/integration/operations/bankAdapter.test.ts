@@ -85,6 +85,16 @@ describe('submit', () => {
     await expect(submitWithBody(buildRejection(payment.id, 'AM05').slice(0, -40))).rejects.toThrow('not well-formed');
   });
 
+  test('a refusal counts only when the bank confirms that it does not hold the payment', async () => {
+    const payment = createProcessorPayment();
+    await processor.submit(payment, { isRetry: false });
+    bank.findPayment(payment.id).transaction = { status: 'ACSC' };
+    expect(await submitWithResponse({ status: 422 }, { payment })).toMatchObject({ status: 'executed' });
+
+    bank.queuedResponses.push({ status: 422 }, { status: 503 });
+    await expect(processor.submit(payment, { isRetry: false })).rejects.toThrow('HTTP 503');
+  });
+
   test('an acceptance without a report is processing', async () => {
     expect(await submitWithResponse({ status: 202 })).toEqual({ status: 'processing', processorRef: null });
   });

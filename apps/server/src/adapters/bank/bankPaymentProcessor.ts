@@ -33,6 +33,15 @@ function readRefusal(response: HttpResponse, paymentId: string): ProcessorResult
 export function createBankPaymentProcessor(config: BankConfig, clock: Clock): PaymentProcessor {
   const { url, timeoutMs } = config;
   const headers = { authorization: `Bearer ${config.apiKey}`, accept: 'application/xml' };
+
+  async function getPaymentStatus(paymentId: string): Promise<ProcessorResult | null> {
+    const statusUrl = `${url}/payments/${toPaymentIdentifier(paymentId)}/status`;
+    const response = await sendRequest({ method: 'GET', url: statusUrl, headers, timeoutMs });
+    if (response.ok) return readResponse(response, paymentId);
+    if (response.status === 404) return null;
+    throw new Error(`bank returned HTTP ${response.status} for the status of paymentId ${paymentId}`);
+  }
+
   return {
     async submit(payment, { isRetry }) {
       const response = await sendRequest({
@@ -43,18 +52,13 @@ export function createBankPaymentProcessor(config: BankConfig, clock: Clock): Pa
         timeoutMs,
       });
       if (response.ok) return readResponse(response, payment.id);
-      if (!isRetry && REFUSAL_STATUSES.has(response.status)) return readRefusal(response, payment.id);
+      // After a restore from backup, a first attempt can reuse the key of a payment that the bank has executed.
+      if (!isRetry && REFUSAL_STATUSES.has(response.status))
+        return (await getPaymentStatus(payment.id)) ?? readRefusal(response, payment.id);
       throw new Error(`bank returned HTTP ${response.status} for the submission of paymentId ${payment.id}`);
     },
 
-    async getPaymentStatus(paymentId) {
-      const statusUrl = `${url}/payments/${toPaymentIdentifier(paymentId)}/status`;
-      const response = await sendRequest({ method: 'GET', url: statusUrl, headers, timeoutMs });
-      if (response.ok) return readResponse(response, paymentId);
-      if (response.status === 404) return null;
-      throw new Error(`bank returned HTTP ${response.status} for the status of paymentId ${paymentId}`);
-    },
-
+    getPaymentStatus,
     readCallback: (callback) =>
       isCallbackAuthentic(callback, config.callbackSecret, clock.getNow()) ? readPain002(callback.body) : null,
   };
