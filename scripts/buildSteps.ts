@@ -14,7 +14,12 @@ export async function buildServer(outputDirectory: string): Promise<void> {
   await rm(join(outputDirectory, 'chunks'), { recursive: true, force: true });
   await esbuild.build({
     absWorkingDir: SERVER_DIRECTORY,
-    entryPoints: { main: 'src/main.ts', admin: 'src/admin/main.ts' },
+    entryPoints: {
+      main: 'src/main.ts',
+      admin: 'src/admin/main.ts',
+      // The chunk that reads PDFs forks this file from its own directory.
+      'chunks/pdfProcess': 'src/features/supplierFeed/documents/pdfProcess.js',
+    },
     outdir: outputDirectory,
     chunkNames: 'chunks/[name]-[hash]',
     bundle: true,

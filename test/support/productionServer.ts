@@ -15,7 +15,7 @@ export async function createProductionBuild({ hasDesktop = false } = {}) {
 }
 
 /** Keeps the connection defaults of PostgreSQL and drops every product setting of the caller. */
-export function createProcessEnvironment(settings) {
+function createProcessEnvironment(settings) {
   const inheritedEntries = Object.entries(process.env).filter(([name]) => /^(PG\w+|PATH|HOME|USER)$/.test(name));
   return { ...Object.fromEntries(inheritedEntries), ...settings };
 }

@@ -3,7 +3,6 @@ import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { Runner } from 'graphile-worker';
 import type pg from 'pg';
-import type { ServerConfig } from './config';
 import { startChangeNotifier } from './database/changeNotifier';
 import { createDatabase, createPool } from './database/createDatabase';
 import type { Dependencies } from './dependencies';

@@ -50,12 +50,11 @@ const originSchema = v.pipe(
 
 const feeSchema = v.pipe(
   v.string(),
-  v.rawTransform(({ dataset, addIssue, NEVER }) => {
-    const result = parseNonNegativeAmount(dataset.value, BASE_CURRENCY, 'en');
-    if (result.ok) return result.value.minorUnits;
-    addIssue();
-    return NEVER;
+  v.transform((text) => {
+    const result = parseNonNegativeAmount(text, BASE_CURRENCY, 'en');
+    return result.ok ? result.value.minorUnits : NaN;
   }),
+  v.integer(),
   v.description('an amount in EUR, such as 5.00'),
 );
 
