@@ -20,11 +20,11 @@ ${userLines.join('\n')}
 Pay an invoice
   1. Open the phone app and sign in as ${DEMO_USERS.both.username}.
   2. Enter the SMS code. It appears below and in the dev console.
-  3. Open Invoices, tick ${EXAMPLE_INVOICE_NUMBER} or any other, and choose Pay selected.
+  3. Open Invoices, search for ${EXAMPLE_INVOICE_NUMBER}, tick it and choose Pay selected.
   4. Choose Pay and enter the PIN ${DEMO_PIN}.
 
 Each browser tab is a separate phone, so open a second one for an approver.
-For desktop banking, choose Scan on the phone's Home and type the code under the QR code.
+For desktop banking, tap the QR symbol on the phone's Home and type the code that the desktop shows.
 Ctrl-C stops everything. "npm run dev -- --reset" restores the demo data.
 `;
 }

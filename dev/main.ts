@@ -26,6 +26,7 @@ const URLS = {
 };
 const API_ADDRESS = `http://${HOST}:${PORTS.api}`;
 const PAYMENT_DELAY_MS = 2000;
+const PARENT_CHECK_INTERVAL_MS = 500;
 const SHUTDOWN_TIMEOUT_MS = 3000;
 
 let apiServer: Server | undefined;
@@ -99,4 +100,9 @@ async function startServers(): Promise<void> {
 }
 
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopServers(0));
+// A signal sent to npm alone ends only the shell that is the parent of this process.
+const parentId = process.ppid;
+setInterval(() => {
+  if (process.ppid !== parentId) stopServers(0);
+}, PARENT_CHECK_INTERVAL_MS).unref();
 await startServers().catch((error: unknown) => stopServers(1, describeError(error)));

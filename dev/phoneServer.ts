@@ -17,7 +17,7 @@ export interface PhoneServer {
 /** Starts Expo on loopback for the browser entry in dev/mobile. It ends with this process. */
 export function startPhoneServer(port: number, environment: NodeJS.ProcessEnv): PhoneServer {
   const cliPath = createRequire(join(PROJECT_DIRECTORY, 'package.json')).resolve('expo/bin/cli');
-  const child = spawn(process.execPath, [cliPath, 'start', '--web', '--localhost', '--port', String(port)], {
+  const child = spawn(process.execPath, [cliPath, 'start', '--localhost', '--port', String(port)], {
     cwd: PROJECT_DIRECTORY,
     env: { ...environment, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
     // Its progress output would push the instructions off the screen; errors go to standard error.

@@ -18,11 +18,11 @@ import { renderInbox } from './renderInbox';
 import { renderPage } from './renderPage';
 import { renderQueries, renderSupplier } from './renderSupplier';
 
-const resolveModule = createRequire(import.meta.url).resolve;
+const require = createRequire(import.meta.url);
 const assets = [
-  ['/dev/console.css', 'text/css', './public/console.css'],
-  ['/dev/console.js', 'text/javascript', './public/console.js'],
-  ['/dev/inter.woff2', 'font/woff2', '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2'],
+  ['/dev/console.css', 'text/css', require.resolve('./public/console.css')],
+  ['/dev/console.js', 'text/javascript', require.resolve('./public/console.js')],
+  ['/dev/inter.woff2', 'font/woff2', require.resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2')],
 ] as const;
 
 const businessSchema = v.object({ businessId: idSchema });
@@ -45,8 +45,8 @@ function isLocalRequest({ hostname, method, headers }: FastifyRequest): boolean 
 }
 
 function registerAssets(fastify: FastifyInstance): void {
-  for (const [path, mediaType, specifier] of assets)
-    fastify.get(path, async (_request, reply) => reply.type(mediaType).send(await readFile(resolveModule(specifier))));
+  for (const [path, mediaType, filePath] of assets)
+    fastify.get(path, async (_request, reply) => reply.type(mediaType).send(await readFile(filePath)));
   fastify.get('/dev/colors.css', (_request, reply) =>
     reply
       .type('text/css')

@@ -5,7 +5,7 @@ import { html, type Html } from './html';
 const MAX_MESSAGES = 20;
 
 function renderWord(word: string, appLinkPrefix: string): Html {
-  if (word.startsWith(appLinkPrefix)) return html`<a href="${word}" target="phone">${word}</a>`;
+  if (word.startsWith(appLinkPrefix)) return html`<a href="${word}" target="_blank">${word}</a>`;
   return /^\d{6}$/.test(word) ? html`<strong class="code">${word}</strong>` : html`${word}`;
 }
 

@@ -62,8 +62,8 @@ export function renderPage(config: ServerConfig, inbox: Html, supplier: Html): H
         <header class="row">
           <h1>Dev console</h1>
           <nav aria-label="Apps">
-            <a class="button primary" href="${config.appLinkPrefix}" target="phone">Open phone app</a>
-            <a class="button" href="${config.publicUrl}" target="desktop">Open desktop banking</a>
+            <a class="button primary" href="${config.appLinkPrefix}" target="_blank">Open phone app</a>
+            <a class="button" href="${config.publicUrl}" target="_blank">Open desktop banking</a>
             <a class="button" href="/openapi.json">OpenAPI</a>
           </nav>
         </header>

@@ -12,7 +12,7 @@ import { startSeedServer, type SeedServer } from './seedServer';
 const GERMAN_VAT_PERCENT = 19;
 const { timeZone } = BUILDING_FIRM.details;
 
-function toInstant(date: string, time: string): Date {
+function parseLocalTime(date: string, time: string): Date {
   return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toJSDate();
 }
 
@@ -21,7 +21,7 @@ async function seedBuildingFirm(server: SeedServer, now: Date): Promise<void> {
   const firm = await createSeedFirm(server);
   const invoices = planInvoices(today);
   const events = [...listRoutineEvents(firm, invoices, today), ...listScenarioEvents(firm, invoices, today)]
-    .map(({ date, time, runEvent }) => ({ instant: toInstant(date, time), runEvent }))
+    .map(({ date, time, runEvent }) => ({ instant: parseLocalTime(date, time), runEvent }))
     .sort((left, right) => left.instant.getTime() - right.instant.getTime());
   for (const { instant, runEvent } of events) {
     server.setTime(instant < now ? instant : now);
@@ -46,7 +46,7 @@ async function seedCarpentryFirm(server: SeedServer): Promise<void> {
  */
 export async function seedDatabase({ databaseUrl, now }: { databaseUrl: string; now: Date }): Promise<void> {
   const firstDate = addDays(getToday(now, timeZone), -HISTORY_DAYS);
-  const server = await startSeedServer(databaseUrl, toInstant(firstDate, '09:00'));
+  const server = await startSeedServer(databaseUrl, parseLocalTime(firstDate, '09:00'));
   try {
     await seedBuildingFirm(server, now);
     await seedCarpentryFirm(server);
