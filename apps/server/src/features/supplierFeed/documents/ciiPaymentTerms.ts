@@ -1,4 +1,5 @@
 import { toCalendarDate, toIsoDate } from '@bank/domain';
+import { FormatError } from '../../../formatError';
 import { findElement, findElements, findTexts } from '../../../xml/findElements';
 import type { XmlElement } from '../../../xml/parseXml';
 import { assertTextLength, createFieldError, readDate, readDecimal } from './fields';
@@ -6,6 +7,7 @@ import type { DiscountTerm, InvoiceDocument } from './invoiceDocument';
 import { parseSkontoEntries } from './skontoEntries';
 
 const DISCOUNT_PATH = 'ApplicableTradePaymentDiscountTerms';
+const MAX_DISCOUNT_TERMS = 50;
 
 export function readCiiDate(parent: XmlElement, path: string): string | null {
   return readDate(parent, `${path}/DateTimeString`) ?? readDate(parent, `${path}/DateTime`);
@@ -53,6 +55,10 @@ export function readCiiPaymentTerms(
     texts: findTexts(term, 'Description'),
     discounts: findElements(term, DISCOUNT_PATH),
   }));
+  const discountCount = terms.reduce((total, { discounts }) => total + discounts.length, 0);
+  if (discountCount > MAX_DISCOUNT_TERMS) {
+    throw new FormatError(`${DISCOUNT_PATH} occurs ${discountCount} times; the limit is ${MAX_DISCOUNT_TERMS}`);
+  }
   const datedTerms = terms.filter(({ dueDate }) => dueDate !== null);
   const netTerm = datedTerms.find(({ discounts }) => discounts.length === 0) ?? datedTerms[0];
   return {

@@ -45,12 +45,16 @@ function readLine(line: XmlElement): DocumentLine {
 }
 
 function readAttachments(reference: XmlElement): DocumentAttachment[] {
-  return findElements(reference, 'AttachmentBinaryObject').map(({ attributes, text }) => ({
-    id: findText(reference, 'IssuerAssignedID'),
-    description: findText(reference, 'Name'),
-    fileName: attributes.filename ?? null,
-    base64Content: text,
-  }));
+  const binary = findElement(reference, 'AttachmentBinaryObject');
+  if (!binary) return [];
+  return [
+    {
+      id: findText(reference, 'IssuerAssignedID'),
+      description: findText(reference, 'Name'),
+      fileName: binary.attributes.filename ?? null,
+      base64Content: binary.text,
+    },
+  ];
 }
 
 /** Reads a UN/CEFACT `CrossIndustryInvoice` of any Factur-X, ZUGFeRD 2 or XRechnung profile. */

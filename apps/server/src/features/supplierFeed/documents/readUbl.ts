@@ -32,12 +32,16 @@ function readLine(line: XmlElement): DocumentLine {
 }
 
 function readAttachments(reference: XmlElement): DocumentAttachment[] {
-  return findElements(reference, 'Attachment/EmbeddedDocumentBinaryObject').map(({ attributes, text }) => ({
-    id: findText(reference, 'ID'),
-    description: findText(reference, 'DocumentDescription') ?? findText(reference, 'DocumentType'),
-    fileName: attributes.filename ?? null,
-    base64Content: text,
-  }));
+  const binary = findElement(reference, 'Attachment/EmbeddedDocumentBinaryObject');
+  if (!binary) return [];
+  return [
+    {
+      id: findText(reference, 'ID'),
+      description: findText(reference, 'DocumentDescription') ?? findText(reference, 'DocumentType'),
+      fileName: binary.attributes.filename ?? null,
+      base64Content: binary.text,
+    },
+  ];
 }
 
 /** Reads a UBL 2 `Invoice` or `CreditNote`. */

@@ -15,7 +15,7 @@ function removeSeparators(text: string): string {
 }
 
 function isCopyLabel(label: string | null, invoiceNumber: string): boolean {
-  if (label === null || label.length > MAX_LABEL_LENGTH) return false;
+  if (label === null || Math.max(label.length, invoiceNumber.length) > MAX_LABEL_LENGTH) return false;
   const letters = removeSeparators(label).replace(removeSeparators(invoiceNumber), 'invoice').replace(/\P{L}/gu, '');
   return COPY_LABEL_PATTERN.test(letters);
 }
