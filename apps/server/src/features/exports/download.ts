@@ -1,5 +1,4 @@
 import type { Readable } from 'node:stream';
-import { create as createContentDisposition } from 'content-disposition';
 
 const MEDIA_TYPES = { pdf: 'application/pdf', csv: 'text/csv; charset=utf-8', xml: 'application/xml' };
 /** In code points. File systems allow 255 bytes, and a code point takes up to four. */
@@ -24,7 +23,7 @@ export function createDownload(
   return {
     headers: {
       'content-type': MEDIA_TYPES[extension],
-      'content-disposition': createContentDisposition(fileName, { fallback: asciiFileName }),
+      'content-disposition': `attachment; filename="${asciiFileName}"; filename*=UTF-8''${encodeURIComponent(fileName)}`,
     },
     body,
   };
