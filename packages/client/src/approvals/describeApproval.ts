@@ -2,13 +2,16 @@ import type { ApprovalDetail, ApprovalSummary } from '@bank/contract';
 import { describeQuotedOrder, describeVerification, type OrderDescription } from '../payments';
 import { compactItems, type NoticeContent, type Presentation } from '../presentation';
 
-/** Returns who created the order and what it pays, in one short line. */
+/** Returns who created the order, what it pays and, unless that is today, when. */
 export function describeApprovalOrigin(
-  { t }: Presentation,
-  { createdBy, invoiceCount, type }: ApprovalSummary,
+  { t, format, today }: Presentation,
+  { createdBy, invoiceCount, type, executionDate }: ApprovalSummary,
 ): string {
-  const purpose = invoiceCount > 0 ? t('payments.invoiceCount', { count: invoiceCount }) : t(`payments.types.${type}`);
-  return `${t('approvals.createdBy', { name: createdBy.displayName })} · ${purpose}`;
+  return compactItems([
+    t('approvals.createdBy', { name: createdBy.displayName }),
+    invoiceCount > 0 ? t('payments.invoiceCount', { count: invoiceCount }) : t(`payments.types.${type}`),
+    executionDate > today && t('approvals.scheduledFor', { date: format.formatDate(executionDate) }),
+  ]).join(' · ');
 }
 
 /** Describes the discount that waiting has cost already, and the one that it is about to cost. */

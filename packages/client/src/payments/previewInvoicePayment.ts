@@ -8,7 +8,6 @@ import {
   quoteInvoices,
   subtractMoney,
   sumByCurrency,
-  sumMoney,
   type AmountErrorCode,
   type Destination,
   type InvoiceInstruction,

@@ -3,7 +3,7 @@ import { useTranslation } from '@bank/client/i18n';
 import type { ApprovalSummary } from '@bank/contract';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useState } from 'react';
 import { EmptyState, IconButton, PagedList, Screen } from '../../ui';
 import { ApprovalCard } from './ApprovalCard';
@@ -28,7 +28,9 @@ export function ApprovalsScreen() {
       isTab
       isScrollable={false}
       dataUpdatedAt={query.dataUpdatedAt}
-      actions={<IconButton icon={ScanLine} label={t('approvals.scan')} isFilled onPress={() => router.push('/scan')} />}
+      actions={
+        <IconButton icon={ScanQrCode} label={t('approvals.scan')} isFilled onPress={() => router.push('/scan')} />
+      }
     >
       <PagedList
         query={query}

@@ -18,6 +18,7 @@ export const approvals: Translation<typeof english> = {
   rejectReasonHint: '{{name}} sieht diesen Text',
   rejected: 'Zahlung abgelehnt',
   createdBy: 'Von {{name}}',
+  scheduledFor: 'zum {{date}}',
   ownPayment: 'Über Ihre eigene Zahlung entscheidet eine andere Person',
   approverOnly: 'Wartet auf Freigabe',
   discountAtRisk: 'Bis {{date}} freigeben, um {{amount}} Skonto zu behalten',

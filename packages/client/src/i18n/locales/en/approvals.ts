@@ -15,6 +15,7 @@ export const approvals = {
   rejectReasonHint: '{{name}} will see this',
   rejected: 'Payment rejected',
   createdBy: 'From {{name}}',
+  scheduledFor: 'for {{date}}',
   ownPayment: 'Another approver has to decide on your own payment',
   approverOnly: 'Waiting for an approver',
   discountAtRisk: 'Approve by {{date}} to keep {{amount}} in discounts',

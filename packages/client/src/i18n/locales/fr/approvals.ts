@@ -18,6 +18,7 @@ export const approvals: Translation<typeof english> = {
   rejectReasonHint: '{{name}} verra ce message',
   rejected: 'Paiement refusé',
   createdBy: 'De {{name}}',
+  scheduledFor: 'pour le {{date}}',
   ownPayment: 'Une autre personne doit valider votre propre paiement',
   approverOnly: 'En attente d’un valideur',
   discountAtRisk: 'Validez d’ici le {{date}} pour conserver {{amount}} d’escompte',
