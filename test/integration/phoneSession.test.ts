@@ -172,3 +172,13 @@ test.each([
 
   expect([getErrorCode(error), isServerRefusal(error)]).toEqual([expectedCode, expectedIsRefusal]);
 });
+
+test('a download arrives as bytes with its file name and media type', async () => {
+  const { client } = await signInNewUser();
+
+  const input = { dataset: 'invoices', from: '2031-01-01', to: '2031-01-31' };
+  const { body } = await client.getApi().exports.downloadCsv.call(input);
+
+  expect(body).toMatchObject({ fileName: 'Invoices-2031-01-01-2031-01-31.csv', mediaType: 'text/csv' });
+  expect(new TextDecoder().decode(body.content)).toContain('Currency');
+});

@@ -33,7 +33,9 @@ export function SignInScreen() {
 
   return (
     <Screen title={t('common.appName')} hasBackButton={false} actions={<LanguageButton />}>
-      <BrandMark size={48} />
+      <View style={styles.mark}>
+        <BrandMark size={48} />
+      </View>
       <SignInHeading title={t(isLinked ? 'auth.welcomeBack' : 'auth.welcome')} message={t('auth.intro')} />
       <RootedWarning />
       <View style={styles.group}>
@@ -72,4 +74,8 @@ export function SignInScreen() {
   );
 }
 
-const styles = StyleSheet.create({ group: { gap: spacing.sm }, alternatives: { marginTop: 'auto' } });
+const styles = StyleSheet.create({
+  mark: { marginTop: spacing.lg },
+  group: { gap: spacing.sm },
+  alternatives: { marginTop: 'auto' },
+});
