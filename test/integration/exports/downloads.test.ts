@@ -121,7 +121,7 @@ test('an invoice PDF has all of its 500 lines, in any European script, and a saf
   const { id } = await issueInvoice(server, firm, { number: '../Ü"7;\r\nЖ', issueDate: '2026-11-02', lines });
   const { headers, body } = await exportsApi.downloadInvoice({ invoiceId: id, language: 'de' });
   expect(headers['content-disposition']).toBe(
-    "attachment; filename=Rechnung-U-7-_.pdf; filename*=UTF-8''Rechnung-%C3%9C-7-%D0%96.pdf",
+    `attachment; filename="Rechnung-U-7-_.pdf"; filename*=UTF-8''Rechnung-%C3%9C-7-%D0%96.pdf`,
   );
   const pages = await extractPageTexts(body);
   expect(pages.flat().filter((text) => text.startsWith('Gw'))).toEqual(lines.map(({ description }) => description));
