@@ -1,5 +1,6 @@
 import { useFormat } from '@bank/client/format';
 import type { Money } from '@bank/domain';
+import { memo } from 'react';
 import { Text, type TextProps } from './Text';
 
 interface AmountTextProps extends Omit<TextProps, 'children'> {
@@ -8,7 +9,7 @@ interface AmountTextProps extends Omit<TextProps, 'children'> {
   isSigned?: boolean;
 }
 
-export function AmountText({ amount, isSigned = false, ...props }: AmountTextProps) {
+export const AmountText = memo(function AmountText({ amount, isSigned = false, ...props }: AmountTextProps) {
   const { formatMoney, formatSpokenMoney } = useFormat();
   const sign = isSigned && amount.minorUnits > 0 ? '+' : '';
   return (
@@ -23,4 +24,4 @@ export function AmountText({ amount, isSigned = false, ...props }: AmountTextPro
       {sign + formatMoney(amount)}
     </Text>
   );
-}
+});

@@ -62,7 +62,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
   },
   body: { flex: 1, gap: 2 },
-  action: { minHeight: sizes.touchTarget, justifyContent: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
   actionLabel: { textDecorationLine: 'underline' },
   pressed: { opacity: 0.65 },
 });

@@ -29,7 +29,7 @@ export function Pill({ label, count, isSelected, ...props }: PillProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: 2 },
   pressed: { opacity: 0.65 },
   pill: {
     minWidth: sizes.touchTarget,

@@ -17,6 +17,6 @@ export function SplitLine({ end, children }: { end?: ReactNode; children?: React
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: spacing.md },
-  start: { flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
+  start: { minWidth: 'auto', maxWidth: '100%', flexGrow: 1, flexShrink: 1, justifyContent: 'center' },
   end: { maxWidth: '100%', alignItems: 'flex-end' },
 });

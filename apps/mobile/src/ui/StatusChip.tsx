@@ -1,9 +1,10 @@
 import { radii, spacing, toneColors, type Tone } from '@bank/client/design';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
-export function StatusChip({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
+export const StatusChip = memo(function StatusChip({ label, tone = 'neutral' }: { label: string; tone?: Tone }) {
   const { colors } = useTheme();
   const { foreground, surface } = toneColors[tone];
   return (
@@ -15,7 +16,7 @@ export function StatusChip({ label, tone = 'neutral' }: { label: string; tone?: 
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flexDirection: 'row', maxWidth: '100%' },

@@ -4,7 +4,7 @@ import type { Tone } from '../design';
 import { describeDeadline, type Presentation } from '../presentation';
 
 /** `amount` and `caption` read as one sentence: "€412.00 in discounts ends Friday". */
-export interface Headline {
+interface Headline {
   amount: Money;
   caption: string;
   detail: string | null;

@@ -2,7 +2,7 @@ import type { InvoiceDetail } from '@bank/contract';
 import { formatIban } from '@bank/domain';
 import { compactItems, type NoticeContent, type Presentation } from '../presentation';
 
-export interface InvoiceNotice extends NoticeContent {
+interface InvoiceNotice extends NoticeContent {
   /** Phone and desktop use the same paths. */
   link?: { label: string; path: `/invoices/${string}` | `/payments/${string}` };
 }
