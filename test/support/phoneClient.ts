@@ -5,7 +5,7 @@ import { createMemoryAdapters } from './phoneAdapters';
 const realFetch = globalThis.fetch;
 
 /** Starts the phone's client without its views. It stops when the test ends. */
-export async function startPhoneClient(server, adapters = createMemoryAdapters()) {
+async function startPhoneClient(server, adapters = createMemoryAdapters()) {
   const client = createPhoneClient({ apiUrl: server.url, adapters });
   onTestFinished(client.stop);
   await client.start();

@@ -2,7 +2,7 @@ import { useTranslation } from '@bank/client/i18n';
 import { useIsOnline, useSignOut } from '@bank/client/session';
 import { router } from 'expo-router';
 import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import Download from 'lucide-react-native/icons/download';
+import FileDown from 'lucide-react-native/icons/file-down';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Users from 'lucide-react-native/icons/users';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -15,7 +15,7 @@ const SECTION_LINKS = [
   { section: 'accounts', icon: Wallet },
   { section: 'discounts', icon: BadgePercent },
   { section: 'payees', icon: Users },
-  { section: 'exports', icon: Download },
+  { section: 'exports', icon: FileDown },
 ] as const;
 
 export function SettingsScreen() {
