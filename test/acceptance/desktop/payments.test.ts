@@ -56,6 +56,9 @@ test('an invoice payment prepared on the desktop is signed on the phone by typed
   await page.getByRole('link', { name: 'View details' }).click();
   expect((await downloadFile(page, 'Remittance advice (PDF)')).text).toMatch(/^%PDF-/);
   await expectNoAxeViolations(page);
+  await openSection(page, 'Invoices');
+  await expect(getRow(page, 'A-2')).toContainText('€299.50');
+  await expect(page.getByRole('checkbox', { name: 'Select A-2' })).not.toBeChecked();
   await openSection(page, 'Discounts');
   await expect(getRow(page, 'A-1')).toContainText('€20.00');
   await expect(page.getByRole('img', { name: 'Early payment €20.00' })).toBeVisible();

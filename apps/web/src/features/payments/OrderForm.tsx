@@ -16,11 +16,20 @@ interface OrderFormProps {
   total: Money | undefined;
   caption?: ReactNode;
   summary: ReactNode;
+  onSaved?: () => void;
   children: ReactNode;
 }
 
 /** Both buttons save a draft. Review then shows the code that opens the draft on the phone. */
-export function OrderForm({ form, isRecalculating = false, total, caption, summary, children }: OrderFormProps) {
+export function OrderForm({
+  form,
+  isRecalculating = false,
+  total,
+  caption,
+  summary,
+  onSaved,
+  children,
+}: OrderFormProps) {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const [, navigate] = useLocation();
@@ -34,8 +43,13 @@ export function OrderForm({ form, isRecalculating = false, total, caption, summa
     form.validateForm?.();
     if (!order) return;
     const nextPath = buttonName === 'saveDraft' ? '/payments?filter=drafts' : `/orders/${order.orderId}`;
-    // Going back to the form would start a second draft, so its history entry is replaced.
-    saveDraft.mutate(order, { onSuccess: () => navigate(nextPath, { replace: true }) });
+    saveDraft.mutate(order, {
+      onSuccess() {
+        onSaved?.();
+        // Going back to the form would start a second draft, so its history entry is replaced.
+        navigate(nextPath, { replace: true });
+      },
+    });
   }
 
   const summaryCard = (

@@ -4,6 +4,7 @@ import { NoticeList } from '../../ui/Feedback';
 import { Section } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
 import { DetailCard, DetailList, ListCard } from '../../ui/Rows';
+import { useSelectionContext } from '../invoices/SelectionContext';
 import { InvoicePaymentRow } from './InvoicePaymentRow';
 import { OrderFieldRow } from './OrderFieldRow';
 import { OrderForm } from './OrderForm';
@@ -12,11 +13,14 @@ import { OrderFormPage } from './OrderFormPage';
 function PayInvoicesForm(options: { invoiceIds: string[] | undefined; template: OrderTemplate | null }) {
   const { t } = useTranslation();
   const form = usePayInvoicesForm(options);
+  const { setSelected } = useSelectionContext();
+  const invoices = form.lines.map(({ invoice }) => invoice);
   return (
     <QueryState query={form.query}>
       {() => (
         <OrderForm
           form={form}
+          onSaved={() => setSelected(invoices, false)}
           total={form.headline?.total}
           caption={form.headline && t('payments.toRecipient', { name: form.headline.recipientName })}
           summary={
