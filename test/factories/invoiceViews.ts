@@ -43,7 +43,7 @@ export function createInvoiceDetail(number, overrides = {}) {
     paymentTermsText: null,
     supplier: null,
     unknownAccount: null,
-    isVoided: false,
+    withdrawal: null,
     supersededBy: null,
     supersedes: null,
     lines: [],

@@ -23,6 +23,8 @@ export const invoiceSummarySchema = v.object({
   discountTiers: v.array(v.object({ percent: v.string(), until: v.string(), base: moneySchema })),
   reservedByPaymentId: v.nullable(v.string()),
   collectionMethod: v.nullable(v.picklist(COLLECTION_METHODS)),
+  /** A withdrawn invoice has nothing outstanding and is listed under Paid. */
+  withdrawal: v.nullable(v.picklist(['voided', 'superseded'])),
 });
 export type InvoiceSummary = v.InferOutput<typeof invoiceSummarySchema>;
 
@@ -60,8 +62,7 @@ export const invoiceDetailSchema = v.object({
   supplier: v.nullable(destinationSchema),
   /** An account that the invoice names although the operator has not recorded it. It is never paid. */
   unknownAccount: v.nullable(v.string()),
-  /** A voided or superseded invoice has nothing outstanding and is listed under Paid. */
-  isVoided: v.boolean(),
+
   supersededBy: v.nullable(invoiceReferenceSchema),
   supersedes: v.nullable(invoiceReferenceSchema),
   lines: v.array(invoiceLineSchema),

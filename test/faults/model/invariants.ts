@@ -103,19 +103,26 @@ function checkAccounts({ model, snapshot }) {
   }
 }
 
+/** A credit note follows corrections unless it cancels its own version, and on a voided invoice only its surplus counts. */
+function calculateCreditNoteEffect(model, invoice) {
+  if (invoice.supersededBy) return 0;
+  const total = sumValues(model.creditNotes.values(), ({ amount, referencedNumber }) => {
+    const referenced = model.invoices.get(referencedNumber);
+    return (
+      (referenced === invoice ||
+        (amount < referenced?.payable && findCurrentInvoice(model, referencedNumber) === invoice)) &&
+      amount
+    );
+  });
+  return invoice.isVoided ? Math.max(0, total - invoice.payable) : total;
+}
+
 /** What is outstanding, less credit, equals what the supplier charged less everything that it received or granted. */
 function checkSupplierBalance({ model, snapshot }, currency) {
   const rows = snapshot.invoices.filter((row) => row.currency === currency);
   const invoices = [...model.invoices.values()].filter(({ record }) => record.currency === currency);
   const charged = sumValues(invoices, ({ isVoided, supersededBy, payable }) => !isVoided && !supersededBy && payable);
-  const credited = sumValues(
-    model.creditNotes.values(),
-    (note) =>
-      note.currency === currency &&
-      note.referencedNumber &&
-      !findCurrentInvoice(model, note.referencedNumber).isVoided &&
-      note.amount,
-  );
+  const credited = sumValues(invoices, (invoice) => calculateCreditNoteEffect(model, invoice));
   const paid = sumValues(
     model.payments.values(),
     ({ state, terms }) =>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listAuditEvents } from '@bank/server/features/audit/auditEvents';
 import { describe, expect, test } from 'vitest';
 import { createEuros, createSignedInFirm } from '../../factories/firm';
 import { buildDiscountTerms, issueInvoice } from '../../factories/invoices';
@@ -89,6 +90,33 @@ describe('credit notes', () => {
     expect(await getCredit()).toBe(0);
   });
 
+  test('an invoice loses its discount when the credit that settled it is taken back', async () => {
+    const { firm, invoices, invoice, getDetail, issueCreditNote } = await createScenario();
+    await issueCreditNote('980.00', { referencedNumber: 'LATE' });
+    await invoices.applyCredit({ invoiceId: invoice.id });
+    await issueInvoice(server, firm, { number: 'LATE' });
+    expect(await getDetail(invoice)).toMatchObject({ status: 'open', outstanding: createEuros(100_000) });
+  });
+
+  test('credit on a voided invoice is taken back in one step', async () => {
+    const { firm, invoices, invoice, getDetail, issueCreditNote, applyEvent } = await createScenario();
+    const small = await issueInvoice(server, firm, { gross: '100.00' });
+    const { number } = await issueCreditNote('110.00');
+    for (const { id } of [small, invoice]) await invoices.applyCredit({ invoiceId: id });
+    await applyEvent({ type: 'void', invoiceNumber: invoice.number });
+    await issueCreditNote('99.99', { number });
+    expect((await getDetail(small)).outstanding).toEqual(createEuros(1));
+    expect(await listAuditEvents(server.database, firm.business.id, invoice.id)).toHaveLength(2);
+  });
+
+  test('voiding keeps the credit for a refunded prepayment', async () => {
+    const { firm, getCredit, issueCreditNote, applyEvent } = await createScenario();
+    const { number } = await issueInvoice(server, firm, { prepaid: '800.00' });
+    await issueCreditNote('1000.00', { referencedNumber: number });
+    await applyEvent({ type: 'void', invoiceNumber: number });
+    expect(await getCredit()).toBe(80_000);
+  });
+
   test('after dispatch the payment goes through and the excess becomes credit', async () => {
     const { firm, invoice, getDetail, getCredit, issueCreditNote } = await createScenario();
     const paymentId = await dispatchOrder(server, firm.phone, buildInvoiceOrder(firm, [invoice]));
@@ -110,7 +138,7 @@ describe('events', () => {
       await applyEvent({ ...event, invoiceNumber: 'NONE' }),
     ]).toEqual(['updated', 'unchanged', 'rejected']);
     expect(await getCredit()).toBe(98_000);
-    expect(await getDetail(invoice)).toMatchObject({ isVoided: true, paidParts: { discount: createEuros(0) } });
+    expect(await getDetail(invoice)).toMatchObject({ withdrawal: 'voided', paidParts: { discount: createEuros(0) } });
   });
 
   test('a discounted payment made elsewhere settles the invoice once and cancels an unsent payment', async () => {
@@ -166,6 +194,48 @@ describe('corrections', () => {
       supersededBy: { id: correction.id },
     });
   });
+
+  test('the correction of an invoice paid by card cannot be paid again', async () => {
+    const { firm } = await createScenario();
+    const correction = await issueCorrection(
+      firm,
+      await issueInvoice(server, firm, { collectionMethod: 'card' }),
+      '900.00',
+    );
+    await expect(submitOrder(firm.phone, buildInvoiceOrder(firm, [correction]))).rejects.toMatchObject({
+      code: 'INVOICE_COLLECTED',
+    });
+  });
+
+  test.each([
+    ['1000.00', 'before', 90_000],
+    ['1000.00', 'after', 90_000],
+    ['100.00', 'before', 80_000],
+    ['100.00', 'after', 80_000],
+  ])('a credit note of %s %s a correction to 900.00 leaves %i cents', async (amount, position, expected) => {
+    const { firm, invoice, getDetail, getCredit, issueCreditNote } = await createScenario();
+    if (position === 'before') await issueCreditNote(amount, { referencedNumber: invoice.number });
+    const correction = await issueCorrection(firm, invoice, '900.00');
+    if (position === 'after') await issueCreditNote(amount, { referencedNumber: invoice.number });
+    expect([(await getDetail(correction)).outstanding.minorUnits, await getCredit()]).toEqual([expected, 0]);
+  });
+
+  test.each(['invoice', 'correction'])(
+    'a reissued %s that states our payment as prepaid counts it once',
+    async (documentType) => {
+      const { firm, invoice, getDetail, getCredit } = await createScenario();
+      await executeOrder(server, firm.phone, buildInvoiceOrder(firm, [invoice]));
+      const number = documentType === 'invoice' ? invoice.number : 'CORRECTION';
+      const reissued = await issueInvoice(server, firm, {
+        documentType,
+        number,
+        referencedNumber: invoice.number,
+        gross: '1200.00',
+        prepaid: '1000.00',
+      });
+      expect([(await getDetail(reissued)).outstanding.minorUnits, await getCredit()]).toEqual([20_000, 0]);
+    },
+  );
 
   test('the draft that replaces an unsent payment pays the correction', async () => {
     const { firm, invoice } = await createScenario();

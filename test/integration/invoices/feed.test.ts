@@ -112,6 +112,40 @@ test('a change to the amount due cancels an unsent payment and leaves a recalcul
   expect(server.smsSender.listTexts(firm.owner.phone).at(-1)).toContain(items[0].id);
 });
 
+test('new discount terms that leave the amount due unchanged do not cancel a payment', async () => {
+  const firm = await createSignedInFirm(server);
+  const invoice = await issueInvoice(server, firm, buildDiscountTerms(firm));
+  const { orderId } = await submitOrder(firm.phone, buildInvoiceOrder(firm, [invoice]));
+  await issueInvoice(server, firm, { number: invoice.number, ...buildDiscountTerms(firm, '2.00', 9) });
+  expect((await firm.phone.api.payments.getPayment({ paymentId: orderId })).status).toBe('submitted');
+});
+
+test('a repeated original cannot undo its correction, and an invoice cannot change its sign', async () => {
+  const firm = await createSignedInFirm(server);
+  const records = [
+    { number: 'A' },
+    { number: 'A', gross: '800', documentType: 'correction' },
+    { number: 'B', gross: '-200' },
+  ].map((overrides) => buildInvoiceRecord(TODAY, overrides));
+  expect(await importRecords(firm, records)).toEqual(['created', 'updated', 'created']);
+  expect(
+    await importRecords(firm, [records[0], { ...records[2], number: 'A' }, { ...records[0], number: 'B' }]),
+  ).toEqual([
+    expect.stringContaining('has been corrected'),
+    expect.stringContaining('opposite sign'),
+    expect.stringContaining('opposite sign'),
+  ]);
+});
+
+test('an invoice whose discount covers its whole payable amount is settled', async () => {
+  const firm = await createSignedInFirm(server);
+  const invoice = await issueInvoice(server, firm, {
+    prepaid: '990',
+    discountTiers: [{ percent: '3', until: TODAY, baseAmount: '1000' }],
+  });
+  expect(await getDetail(firm, invoice)).toMatchObject({ status: 'paid', paidParts: { discount: createEuros(1000) } });
+});
+
 test('an invoice raised after settlement keeps its payment and offers no second discount', async () => {
   const firm = await createSignedInFirm(server);
   const invoice = await issueInvoice(server, firm, buildDiscountTerms(firm));

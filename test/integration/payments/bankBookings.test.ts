@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { listContradictingResults } from '@bank/server/features/payments/operatorTools';
 import { expect, test } from 'vitest';
 import { createBankApi, createEuros, createSignedInFirm } from '../../factories/firm';
 import { buildDiscountTerms, issueInvoice } from '../../factories/invoices';
@@ -106,6 +107,25 @@ test.each([executeOrder, dispatchOrder])(
     expect((await firm.supplierApi.listRemittances({})).items).toMatchObject([{ paymentId, status: 'returned' }]);
   },
 );
+
+test('a second debit or return of one payment is recorded for the operator', async () => {
+  const firm = await createSignedInFirm(server);
+  const paymentId = await dispatchOrder(
+    server,
+    firm.phone,
+    buildInvoiceOrder(firm, [await issueInvoice(server, firm)]),
+  );
+  const types = ['payment_debit', 'payment_debit', 'payment_return', 'payment_return'];
+  const rejection = expect.stringContaining('contradicts');
+  expect(await postBookings(...types.map((type) => buildBooking(type, '1000', { paymentId })))).toEqual([
+    'created',
+    rejection,
+    'created',
+    rejection,
+  ]);
+  const contradictions = (await listContradictingResults(server.database)).filter((row) => row.paymentId === paymentId);
+  expect(contradictions.map(({ reportedStatus }) => reportedStatus)).toEqual(['payment_debit', 'payment_return']);
+});
 
 test('a debit for a payment that was never sent is not booked', async () => {
   const firm = await createSignedInFirm(server);

@@ -146,6 +146,17 @@ test('the sweep dispatches a payment whose job was lost', async () => {
   expect(server.listSubmissions(orderId)).toHaveLength(1);
 });
 
+test('a job that a dead process had locked runs again', async () => {
+  const { owner } = await createSignedInFirm(server);
+  await server.pool.query(
+    "update graphile_worker._private_jobs set locked_by = 'dead', locked_at = now() - interval '6 minutes'",
+  );
+  await server.runJobs();
+  const previousCount = server.smsSender.listTexts(owner.phone).length;
+  await server.runPeriodicTasks();
+  expect(server.smsSender.listTexts(owner.phone)).toHaveLength(previousCount + 1);
+});
+
 test('a scheduled payment shows the lost discount, holds nothing and is sent on its date', async () => {
   const { firm, phone, api, invoice } = await createFirmWithInvoice();
   const order = buildInvoiceOrder(firm, [invoice], { executionDate: '2027-01-09' });

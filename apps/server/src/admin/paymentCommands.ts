@@ -45,7 +45,12 @@ export function addPaymentCommands({ program, runWithDatabase, printRecord, prin
     .action(() =>
       runWithDatabase(async (useCases, { database }) => {
         const contradictions = await useCases.listContradictingResults(database);
-        printRecords(contradictions.map(({ result, ...fields }) => ({ ...fields, processorRef: result.processorRef })));
+        printRecords(
+          contradictions.map(({ result, ...fields }) => ({
+            ...fields,
+            processorRef: 'bookingId' in result ? result.bookingId : result.processorRef,
+          })),
+        );
       }),
     );
 

@@ -1,4 +1,5 @@
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { sql } from 'kysely';
 import type pg from 'pg';
 import type { Dependencies } from '../dependencies';
 import { authTasks } from '../features/auth/tasks';
@@ -8,7 +9,20 @@ import { notificationTasks } from '../features/notifications/tasks';
 import { paymentTasks } from '../features/payments/tasks';
 import type { Task } from './jobs';
 
+/** graphile-worker would leave the jobs of a killed process locked for four hours. No job runs for five minutes. */
+const unlockAbandonedJobsTask: Task = {
+  name: 'unlock_abandoned_jobs',
+  schedule: '* * * * *',
+  async runTask({ database }) {
+    await sql`
+      select graphile_worker.force_unlock_workers(array(
+        select distinct locked_by from graphile_worker.jobs where locked_at < now() - interval '5 minutes'
+      ))`.execute(database);
+  },
+};
+
 export const tasks: readonly Task[] = [
+  unlockAbandonedJobsTask,
   ...authTasks,
   ...exchangeRateTasks,
   ...invoiceTasks,

@@ -101,8 +101,8 @@ test('the headline deducts the best tier that is still valid', () => {
 });
 
 test.each([
-  [{ isVoided: true }, 'Voided', undefined],
-  [{ isVoided: true, supersededBy: { id: 'correction', number: 'B' } }, 'Replaced', '/invoices/correction'],
+  [{ withdrawal: 'voided' }, 'Voided', undefined],
+  [{ withdrawal: 'superseded', supersededBy: { id: 'correction', number: 'B' } }, 'Replaced', '/invoices/correction'],
 ])('an invoice with %j is neither payable nor shown as paid', (overrides, expectedLabel, expectedPath) => {
   const view = createView({ status: 'paid', outstanding: createEuros(0), ...overrides });
   expect(view).toMatchObject({ status: { label: expectedLabel }, isUnpaid: false, canQuery: false });

@@ -17,12 +17,8 @@ import { listInvoiceNotices } from './listInvoiceNotices';
 
 const paymentTones = { reserved: 'neutral', dispatched: 'neutral', settled: 'positive', reversed: 'danger' } as const;
 
-function isWithdrawn(invoice: InvoiceDetail): boolean {
-  return invoice.isVoided || invoice.supersededBy !== null;
-}
-
 function isUnpaid(invoice: InvoiceDetail): boolean {
-  return !isWithdrawn(invoice) && !isInvoiceSettled(invoice) && invoice.collectionMethod === null;
+  return invoice.withdrawal === null && !isInvoiceSettled(invoice) && invoice.collectionMethod === null;
 }
 
 function describeHeadline({ t, today }: Presentation, invoice: InvoiceDetail): { label: string; amount: Money } {
@@ -99,11 +95,8 @@ function listTierItems({ t, format, today }: Presentation, invoice: InvoiceDetai
 
 export function describeInvoice(presentation: Presentation, invoice: InvoiceDetail) {
   const { t, format } = presentation;
-  const status: TonedLabel = isWithdrawn(invoice)
-    ? { label: t(`invoices.statuses.${invoice.supersededBy ? 'superseded' : 'voided'}`), tone: 'neutral' }
-    : describeInvoiceStatus(presentation, invoice);
   return {
-    status,
+    status: describeInvoiceStatus(presentation, invoice),
     headline: describeHeadline(presentation, invoice),
     discount: describeDiscountDeadline(presentation, invoice),
     notices: listInvoiceNotices(presentation, invoice),
@@ -119,7 +112,7 @@ export function describeInvoice(presentation: Presentation, invoice: InvoiceDeta
     /** False hides Pay; `blockCode` only disables it. */
     isUnpaid: isUnpaid(invoice),
     blockCode: findInvoiceBlock(invoice),
-    canQuery: !isWithdrawn(invoice),
+    canQuery: invoice.withdrawal === null,
   };
 }
 

@@ -21,7 +21,8 @@ const statusTones: Record<InvoiceStatus, Tone> = {
 };
 
 export function describeInvoiceStatus({ t, today }: Presentation, invoice: InvoiceSummary): TonedLabel {
-  const { status, collectionMethod } = invoice;
+  const { status, collectionMethod, withdrawal } = invoice;
+  if (withdrawal) return { label: t(`invoices.statuses.${withdrawal}`), tone: 'neutral' };
   const block = findInvoiceBlock(invoice);
   if (block === 'INVOICE_RESERVED') return { label: t('invoices.statuses.reserved'), tone: 'neutral' };
   if (block === 'INVOICE_COLLECTED' && collectionMethod) {

@@ -15,7 +15,7 @@ export function listInvoiceNotices({ t }: Presentation, invoice: InvoiceDetail):
       title: t('invoices.notices.unknownAccountTitle'),
       message: t('invoices.notices.unknownAccount', { account: formatIban(unknownAccount.replace(/\s/g, '')) }),
     },
-    invoice.isVoided && !supersededBy && { tone: 'neutral', message: t('invoices.notices.voided') },
+    invoice.withdrawal === 'voided' && { tone: 'neutral', message: t('invoices.notices.voided') },
     supersededBy && {
       tone: 'neutral',
       message: t('invoices.notices.superseded', { number: supersededBy.number }),

@@ -56,6 +56,36 @@ export function listOfferedTiers(invoice: TierSource): DiscountTier[] {
   return invoice.paidDiscount > 0 ? [] : resolveTiers(invoice);
 }
 
+/** What the supplier is owed in total. It is negative when credit notes also refund a prepayment. */
+function calculateClaim({ payableAmount, creditNoteTotal, isVoided, supersededBy }: InvoiceBalance): number {
+  if (supersededBy !== null) return 0;
+  return isVoided ? Math.min(0, payableAmount - creditNoteTotal) : payableAmount - creditNoteTotal;
+}
+
+export function sumPayments({ paidCash, paidElsewhere, appliedCredit }: InvoiceBalance): number {
+  return paidCash + paidElsewhere + appliedCredit;
+}
+
+/** A credit note for the whole invoice cancels that version, so it does not also reduce a correction. */
+export function isCancellingCreditNote(
+  creditNoteAmount: number,
+  invoice: Pick<InvoiceBalance, 'payableAmount'>,
+): boolean {
+  return creditNoteAmount >= invoice.payableAmount;
+}
+
+/**
+ * A reissued invoice often states the payments received so far as prepaid. Returns the amounts of `next`
+ * without that restatement, because those payments already count toward the invoice.
+ */
+export function excludeRestatedPayments(
+  next: { prepaid: number; payableAmount: number },
+  previous: InvoiceBalance & { prepaid: number },
+): { prepaid: number; payableAmount: number } {
+  const overlap = Math.max(0, Math.min(next.prepaid - previous.prepaid, sumPayments(previous) + previous.paidDiscount));
+  return { prepaid: next.prepaid - overlap, payableAmount: next.payableAmount + overlap };
+}
+
 export interface ReconciledBalance {
   paidDiscount: number;
   outstanding: number;
@@ -67,7 +97,7 @@ export interface ReconciledBalance {
 
 /** Derives what is left to pay after a change to `invoice` that took effect on `date`. */
 export function reconcileInvoice(invoice: InvoiceBalance, date: string): ReconciledBalance {
-  const claim = isInvoiceWithdrawn(invoice) ? 0 : invoice.payableAmount - invoice.creditNoteTotal;
+  const claim = calculateClaim(invoice);
   // A discount is not money, so it cannot outlast the claim that it reduced and turn into credit.
   const paidDiscount = Math.min(invoice.paidDiscount, Math.max(0, claim));
   const remainder = claim - paidDiscount - invoice.paidCash - invoice.paidElsewhere - invoice.appliedCredit;
@@ -78,9 +108,14 @@ export function reconcileInvoice(invoice: InvoiceBalance, date: string): Reconci
   // Credit or a payment made elsewhere that covers the amount due settles the invoice with its discount.
   const outstanding = createMoney(remainder, invoice.currency);
   const isCovered =
-    remainder < invoice.payableAmount &&
     calculateAmountDue({ outstanding, discountTiers: listOfferedTiers(invoice) }, date).amountDue.minorUnits === 0;
   return isCovered ? { ...settled, paidDiscount: remainder } : { ...settled, outstanding: remainder };
+}
+
+/** A discount is lost when what settled the invoice is taken back. It survives an increase by the supplier. */
+export function isDiscountForfeited(before: InvoiceBalance, after: InvoiceBalance): boolean {
+  const payments = sumPayments(after);
+  return (payments < sumPayments(before) || payments === 0) && payments + after.paidDiscount < calculateClaim(after);
 }
 
 /** Returns the part of the best discount that is neither earned nor still on offer, with the date of its tier. */

@@ -105,6 +105,10 @@ create table contradicting_results (
 create table bank_bookings (
   booking_id text primary key,
   business_id uuid not null references businesses,
-  content_hash text not null
+  type text not null,
+  payment_id uuid,
+  content_hash text not null,
+  unique (payment_id, type),
+  foreign key (payment_id, business_id) references payments (id, business_id)
 );
 `;

@@ -62,7 +62,8 @@ export interface InvoiceTables {
     lastDiscountDate: string | null;
     isVoided: Generated<boolean>;
     hasOpenQuery: Generated<boolean>;
-    /** For a correction: the number of the invoice that it replaces. */
+    isCorrection: boolean;
+    /** For a correction under a new number: the number of the invoice that it replaces. */
     supersededNumber: string | null;
     supersededBy: string | null;
   };
@@ -114,6 +115,7 @@ export interface InvoiceTables {
     issueDate: string;
     amount: number;
     currency: string;
+    isNegativeInvoice: boolean;
     referencedNumber: string | null;
     invoiceId: string | null;
     contentHash: string;

@@ -1,4 +1,4 @@
-import type { PayeeVerification } from '@bank/contract';
+import type { Booking, PayeeVerification } from '@bank/contract';
 import type {
   Destination,
   PayeeDetails,
@@ -71,8 +71,14 @@ export interface PaymentTables {
     businessId: string;
     paymentStatus: PaymentStatus;
     reportedStatus: string;
-    result: JSONColumnType<ProcessorResult>;
+    result: JSONColumnType<ProcessorResult | Booking>;
     receivedAt: Date;
   };
-  bankBookings: { bookingId: string; businessId: string; contentHash: string };
+  bankBookings: {
+    bookingId: string;
+    businessId: string;
+    type: Booking['type'];
+    paymentId: string | null;
+    contentHash: string;
+  };
 }

@@ -14,7 +14,7 @@ import type { CoreDependencies } from '../../dependencies';
 import { loadScope } from '../businesses/directory';
 import { findAccountByIban } from '../ledger/accounts';
 import { postToAccount } from '../ledger/postings';
-import { applyResult, isAwaitingResult } from '../payments/applyResult';
+import { applyResult, isAwaitingResult, recordContradiction } from '../payments/applyResult';
 import type { PaymentContext } from '../payments/endPayments';
 import { findPaymentScope, type PaymentRow } from '../payments/paymentRows';
 import { executePayment, returnPayment } from '../payments/settlePayment';
@@ -51,7 +51,16 @@ async function bookOnce(
   if (stored?.contentHash === contentHash) return 'unchanged';
   if (stored) throw createFieldError('bookingId', bookingId, 'was already used for other content');
   if (!(await applyBooking())) return null;
-  await transaction.insertInto('bankBookings').values({ bookingId, businessId, contentHash }).execute();
+  await transaction
+    .insertInto('bankBookings')
+    .values({
+      bookingId,
+      businessId,
+      contentHash,
+      type: booking.type,
+      paymentId: 'paymentId' in booking ? booking.paymentId : null,
+    })
+    .execute();
   return 'created';
 }
 
@@ -89,6 +98,17 @@ async function applyPaymentBooking(
   booking: PaymentBooking,
   amount: Money,
 ): Promise<boolean> {
+  const earlierBooking = await context.transaction
+    .selectFrom('bankBookings')
+    .select('bookingId')
+    .where('paymentId', '=', payment.id)
+    .where('type', '=', booking.type)
+    .executeTakeFirst();
+  const isReturnable = isAwaitingResult(payment) || payment.status === 'executed';
+  if (earlierBooking || (booking.type === 'payment_return' && !isReturnable)) {
+    await recordContradiction(context, payment, booking);
+    return false;
+  }
   if (booking.type === 'payment_debit') {
     const fxRate = booking.fxRate ?? undefined;
     if (fxRate !== undefined && compareDecimals(fxRate, '0') <= 0)
@@ -105,7 +125,7 @@ async function applyPaymentBooking(
   const executedPayment = isAwaitingResult(payment)
     ? await executePayment(context, payment, { status: 'executed', processorRef: null })
     : payment;
-  if (executedPayment.status !== 'executed') return false;
+
   await returnPayment(context, executedPayment, {
     amount,
     failureCode: toFailureCode(booking.reasonCode),

@@ -1,4 +1,4 @@
-import { compareDates } from '@bank/domain';
+import { compareDates, excludeRestatedPayments } from '@bank/domain';
 import { matchAny } from '../../database/expressions';
 import { findInvoiceRows, ZERO_PAID_PARTS, type InvoiceRow } from './invoiceRows';
 import type { Payables } from './payables';
@@ -25,12 +25,13 @@ async function loadVersions({ transaction, scope }: Payables, invoiceNumber: str
   return [...versions.values()];
 }
 
-/** The current version is the newest one that no other version corrects. */
+/** The current version is the newest one that no other version corrects, preferably not voided. */
 function findCurrentVersion(versions: readonly InvoiceRow[]): InvoiceRow | undefined {
   const correctedNumbers = new Set(versions.map(({ supersededNumber }) => supersededNumber));
   return versions.toSorted(
     (left, right) =>
       Number(correctedNumbers.has(left.number)) - Number(correctedNumbers.has(right.number)) ||
+      Number(left.isVoided) - Number(right.isVoided) ||
       compareDates(right.issueDate, left.issueDate) ||
       numberCollator.compare(right.number, left.number),
   )[0];
@@ -39,9 +40,11 @@ function findCurrentVersion(versions: readonly InvoiceRow[]): InvoiceRow | undef
 function inheritPaidParts(heir: InvoiceRow, version: InvoiceRow): InvoiceRow {
   return {
     ...heir,
+    ...excludeRestatedPayments(heir, version),
+    collectionMethod: heir.collectionMethod ?? version.collectionMethod,
     paidCash: heir.paidCash + version.paidCash,
     paidElsewhere: heir.paidElsewhere + version.paidElsewhere,
-    creditNoteTotal: heir.creditNoteTotal + version.creditNoteTotal,
+
     appliedCredit: heir.appliedCredit + version.appliedCredit,
     paidDiscount: Math.max(heir.paidDiscount, version.paidDiscount),
     discountDate: heir.discountDate ?? version.discountDate,
@@ -50,14 +53,12 @@ function inheritPaidParts(heir: InvoiceRow, version: InvoiceRow): InvoiceRow {
 
 async function moveRecords(payables: Payables, sourceIds: readonly string[], invoiceId: string): Promise<void> {
   const { transaction, scope } = payables;
-  for (const table of ['creditNotes', 'creditApplications'] as const) {
-    await transaction
-      .updateTable(table)
-      .set({ invoiceId })
-      .where('businessId', '=', scope.businessId)
-      .where('invoiceId', '=', matchAny(sourceIds))
-      .execute();
-  }
+  await transaction
+    .updateTable('creditApplications')
+    .set({ invoiceId })
+    .where('businessId', '=', scope.businessId)
+    .where('invoiceId', '=', matchAny(sourceIds))
+    .execute();
   const moveAllocations = transaction
     .updateTable('invoiceAllocations')
     .set({ invoiceId })
@@ -70,16 +71,18 @@ async function moveRecords(payables: Payables, sourceIds: readonly string[], inv
   // An invoice has one reservation. Any other payment in transit stays on its own version and becomes credit.
   const inTransit = await findReservations(payables, [...sourceIds, invoiceId], 'dispatched');
   if (inTransit[0] && !inTransit.some((reservation) => reservation.invoiceId === invoiceId)) {
-    await invalidateReservations(payables, [invoiceId]);
+    await invalidateReservations(payables, await findReservations(payables, [invoiceId], 'reserved'));
     await moveAllocations.where('invoiceId', '=', inTransit[0].invoiceId).where('status', '=', 'dispatched').execute();
   }
 }
 
 /**
  * Leaves one payable version of each corrected invoice among `savedInvoices`, whatever the order of arrival.
- * It inherits the payments and credit of the other versions; those in another currency become credit instead.
+ * It inherits the payments of the other versions; those in another currency become credit instead.
+ * Returns the ids of all versions, whose credit notes the caller reattaches.
  */
-export async function applyCorrections(payables: Payables, savedInvoices: readonly InvoiceRow[]): Promise<void> {
+export async function applyCorrections(payables: Payables, savedInvoices: readonly InvoiceRow[]): Promise<string[]> {
+  const versionIds: string[] = [];
   const earlierCorrections = await findInvoiceRows(
     payables.transaction,
     payables.scope.businessId,
@@ -92,6 +95,7 @@ export async function applyCorrections(payables: Payables, savedInvoices: readon
   for (const correctedNumber of pendingNumbers) {
     const versions = await loadVersions(payables, correctedNumber);
     for (const { number } of versions) pendingNumbers.delete(number);
+    versionIds.push(...versions.map(({ id }) => id));
     const current = findCurrentVersion(versions);
     if (!current) continue;
     const superseded = versions.filter((version) => version !== current);
@@ -108,4 +112,5 @@ export async function applyCorrections(payables: Payables, savedInvoices: readon
       current.id,
     );
   }
+  return versionIds;
 }

@@ -67,7 +67,9 @@ export async function unwindUncoveredCredit(payables: Payables): Promise<void> {
       .orderBy('id', 'desc')
       .limit(1)
       .executeTakeFirstOrThrow();
-    const minorUnits = Math.min(application.amount, -deficit.minorUnits);
+    // Taking back an overpayment frees no credit, so it goes in the same step.
+    const { excess } = await getInvoiceRow(transaction, scope.businessId, application.invoiceId);
+    const minorUnits = Math.min(application.amount, excess - deficit.minorUnits);
     await transaction
       .updateTable('creditApplications')
       .set({ amount: application.amount - minorUnits })

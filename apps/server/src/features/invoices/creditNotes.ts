@@ -1,3 +1,4 @@
+import { isCancellingCreditNote } from '@bank/domain';
 import { sql, type Selectable } from 'kysely';
 import { defineBulkUpsert } from '../../database/bulkWrite';
 import { matchAny } from '../../database/expressions';
@@ -6,7 +7,8 @@ import { findInvoiceRows } from './invoiceRows';
 import type { Payables } from './payables';
 import { createInvoiceChange, saveInvoices } from './saveInvoices';
 
-export type CreditNote = Omit<Selectable<Schema['creditNotes']>, 'businessId' | 'invoiceId' | 'receivedAt'>;
+type CreditNoteRow = Selectable<Schema['creditNotes']>;
+export type CreditNote = Omit<CreditNoteRow, 'businessId' | 'invoiceId' | 'receivedAt'>;
 
 const upsertCreditNotes = defineBulkUpsert('creditNotes', ['businessId', 'number'], {
   businessId: 'uuid',
@@ -14,6 +16,7 @@ const upsertCreditNotes = defineBulkUpsert('creditNotes', ['businessId', 'number
   issueDate: 'date',
   amount: 'bigint',
   currency: 'text',
+  isNegativeInvoice: 'boolean',
   referencedNumber: 'text',
   invoiceId: 'uuid',
   contentHash: 'text',
@@ -34,33 +37,71 @@ export async function findCreditNotes(
     .execute();
 }
 
-/**
- * Stores `creditNotes`, then attaches every unattached credit note to the invoice that it references, or to
- * that invoice's correction. A credit note may therefore arrive before its invoice.
- */
-export async function saveCreditNotes(payables: Payables, creditNotes: readonly CreditNote[]): Promise<void> {
-  const { transaction, scope } = payables;
-  const { businessId } = scope;
-  const previousVersions = await findCreditNotes(
-    payables,
-    'number',
-    creditNotes.map(({ number }) => number),
-  );
-  await upsertCreditNotes(
-    transaction,
-    creditNotes.map((creditNote) => ({ ...creditNote, businessId, invoiceId: null, receivedAt: scope.now })),
-  );
-  const attached = await sql<{ invoiceId: string | null }>`
-    update credit_notes note set invoice_id = (
-      select target.id from invoices referenced
-      join invoices target on target.business_id = referenced.business_id and target.id = coalesce(referenced.superseded_by, referenced.id)
-      where referenced.business_id = note.business_id and referenced.number = note.referenced_number and target.currency = note.currency
+/** Returns the unattached credit notes whose referenced invoice has arrived. */
+function findAttachableCreditNotes({ transaction, scope }: Payables): Promise<CreditNoteRow[]> {
+  return transaction
+    .selectFrom('creditNotes as note')
+    .selectAll()
+    .where('businessId', '=', scope.businessId)
+    .where('invoiceId', 'is', null)
+    .where(
+      sql<boolean>`(select true from invoices where business_id = note.business_id and number = note.referenced_number)`,
     )
-    where business_id = ${businessId} and invoice_id is null
-      and (select true from invoices where business_id = note.business_id and number = note.referenced_number)
-    returning invoice_id`.execute(transaction);
+    .execute();
+}
 
-  const invoiceIds = [...previousVersions, ...attached.rows].flatMap(({ invoiceId }) => invoiceId ?? []);
+/** Points each credit note at the invoice that it references, or at that invoice's correction. */
+async function attachCreditNotes(
+  { transaction, scope }: Payables,
+  notes: readonly CreditNoteRow[],
+): Promise<CreditNoteRow[]> {
+  const referencedInvoices = await findInvoiceRows(
+    transaction,
+    scope.businessId,
+    'number',
+    notes.flatMap(({ referencedNumber }) => referencedNumber ?? []),
+  );
+  const corrections = await findInvoiceRows(
+    transaction,
+    scope.businessId,
+    'id',
+    referencedInvoices.flatMap(({ supersededBy }) => supersededBy ?? []),
+  );
+  return notes.map((note) => {
+    const referenced = referencedInvoices.find(({ number }) => number === note.referencedNumber);
+    const correction = corrections.find(({ id }) => id === referenced?.supersededBy);
+    const target =
+      referenced && correction && !isCancellingCreditNote(note.amount, referenced) ? correction : referenced;
+    return { ...note, invoiceId: target?.currency === note.currency ? target.id : null };
+  });
+}
+
+/**
+ * Stores `creditNotes`, and attaches them, those of `correctedInvoiceIds`, and those that arrived before
+ * their invoice. The result therefore does not depend on the order of arrival.
+ */
+export async function saveCreditNotes(
+  payables: Payables,
+  creditNotes: readonly CreditNote[],
+  correctedInvoiceIds: readonly string[],
+): Promise<void> {
+  const { transaction } = payables;
+  const { businessId, now } = payables.scope;
+  const storedNotes = [
+    ...(await findCreditNotes(
+      payables,
+      'number',
+      creditNotes.map(({ number }) => number),
+    )),
+    ...(await findCreditNotes(payables, 'invoiceId', correctedInvoiceIds)),
+    ...(await findAttachableCreditNotes(payables)),
+  ];
+  const receivedNotes = creditNotes.map((note) => ({ ...note, businessId, invoiceId: null, receivedAt: now }));
+  const notesByNumber = new Map([...storedNotes, ...receivedNotes].map((note) => [note.number, note]));
+  const attachedNotes = await attachCreditNotes(payables, [...notesByNumber.values()]);
+  await upsertCreditNotes(transaction, attachedNotes);
+
+  const invoiceIds = [...storedNotes, ...attachedNotes].flatMap(({ invoiceId }) => invoiceId ?? []);
   const totals = new Map<string | null, number>();
   for (const { invoiceId, amount } of await findCreditNotes(payables, 'invoiceId', invoiceIds)) {
     totals.set(invoiceId, (totals.get(invoiceId) ?? 0) + amount);

@@ -6,29 +6,12 @@ import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
 import { selectSummaryRows, toInvoiceSummary } from './summaries';
 
-export interface InvoiceFigures
-  extends
-    InvoiceSummary,
-    Pick<
-      InvoiceDetail,
-      'net' | 'vat' | 'prepaid' | 'rounding' | 'payableAmount' | 'paidAmount' | 'paidParts' | 'isVoided'
-    > {
-  isSuperseded: boolean;
-}
+export type InvoiceFigures = InvoiceSummary &
+  Pick<InvoiceDetail, 'net' | 'vat' | 'prepaid' | 'rounding' | 'payableAmount' | 'paidAmount' | 'paidParts'>;
 
 export function selectFigureRows(database: Database, businessId: string) {
   return selectSummaryRows(database)
-    .select([
-      'net',
-      'vat',
-      'prepaid',
-      'rounding',
-      'paidCash',
-      'paidElsewhere',
-      'appliedCredit',
-      'isVoided',
-      'supersededBy',
-    ])
+    .select(['net', 'vat', 'prepaid', 'rounding', 'paidCash', 'paidElsewhere', 'appliedCredit'])
     .where('invoices.businessId', '=', businessId);
 }
 
@@ -51,8 +34,6 @@ export function toInvoiceFigures(
     payableAmount: createMoney(row.payableAmount, currency),
     paidAmount: sumMoney(Object.values(paidParts), currency),
     paidParts,
-    isVoided: row.isVoided,
-    isSuperseded: row.supersededBy !== null,
   });
 }
 

@@ -69,16 +69,19 @@ export async function findReservations(
   if (invoiceIds.length === 0) return [];
   return transaction
     .selectFrom('invoiceAllocations')
-    .select(['paymentId', 'invoiceId'])
+    .select(['paymentId', 'invoiceId', 'executionDate'])
     .where('businessId', '=', scope.businessId)
     .where('invoiceId', '=', matchAny(invoiceIds))
     .where('status', '=', status)
     .execute();
 }
 
-/** Releases every reservation of the unsent payments that include one of `invoiceIds`. */
-export async function invalidateReservations(payables: Payables, invoiceIds: readonly string[]): Promise<void> {
-  const paymentIds = (await findReservations(payables, invoiceIds, 'reserved')).map(({ paymentId }) => paymentId);
+/** Releases all invoices of the unsent payments that hold `reservations`. */
+export async function invalidateReservations(
+  payables: Payables,
+  reservations: readonly { paymentId: string }[],
+): Promise<void> {
+  const paymentIds = reservations.map(({ paymentId }) => paymentId);
   if (paymentIds.length === 0) return;
   await setAllocationStatus(payables, paymentIds, 'released');
   for (const paymentId of paymentIds) payables.invalidatedPaymentIds.add(paymentId);
@@ -99,14 +102,12 @@ export async function loadAllocations(
     .orderBy('position')
     .execute();
   for (const { paymentId, invoiceId, invoiceNumber, amount, discount, currency } of rows) {
-    allocationsByPaymentId
-      .get(paymentId)
-      ?.push({
-        invoiceId,
-        invoiceNumber,
-        amount: createMoney(amount, currency),
-        discount: createMoney(discount, currency),
-      });
+    allocationsByPaymentId.get(paymentId)?.push({
+      invoiceId,
+      invoiceNumber,
+      amount: createMoney(amount, currency),
+      discount: createMoney(discount, currency),
+    });
   }
   return (paymentId) => allocationsByPaymentId.get(paymentId) ?? [];
 }

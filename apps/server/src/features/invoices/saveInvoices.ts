@@ -1,9 +1,17 @@
-import { findMissedDiscount, isInvoiceWithdrawn, listOfferedTiers, reconcileInvoice } from '@bank/domain';
+import {
+  calculateAmountDue,
+  createMoney,
+  findMissedDiscount,
+  isDiscountForfeited,
+  isInvoiceWithdrawn,
+  listOfferedTiers,
+  reconcileInvoice,
+} from '@bank/domain';
 import { defineBulkUpsert } from '../../database/bulkWrite';
 import { recordDiscounts, type DiscountChange } from '../discounts/recordDiscounts';
 import type { InvoiceRow } from './invoiceRows';
 import type { Payables } from './payables';
-import { invalidateReservations } from './reservations';
+import { findReservations, invalidateReservations } from './reservations';
 
 export interface InvoiceChange {
   /** Absent for a new invoice. */
@@ -41,11 +49,13 @@ const upsertInvoices = defineBulkUpsert('invoices', ['businessId', 'id'], {
   outstanding: 'bigint',
   lastDiscountDate: 'date',
   isVoided: 'boolean',
+  isCorrection: 'boolean',
   supersededNumber: 'text',
   supersededBy: 'uuid',
 });
 
-function deriveColumns(row: InvoiceRow, effectiveDate: string): InvoiceRow {
+function deriveColumns({ before, after }: InvoiceChange, effectiveDate: string): InvoiceRow {
+  const row = before && isDiscountForfeited(before, after) ? { ...after, paidDiscount: 0, discountDate: null } : after;
   const { paidDiscount, outstanding, excess } = reconcileInvoice(row, effectiveDate);
   const missed = outstanding === 0 ? findMissedDiscount({ ...row, paidDiscount, outstanding }, effectiveDate) : null;
   return {
@@ -91,8 +101,26 @@ function listDiscountChanges({ before, after }: InvoiceChange): DiscountChange[]
   return changes.filter(({ amount }) => amount !== 0);
 }
 
-function serializeAmountDue(row: InvoiceRow): string {
-  return JSON.stringify([row.outstanding, row.currency, listOfferedTiers(row)]);
+function serializeAmountDue(row: InvoiceRow, executionDate: string): string {
+  const outstanding = createMoney(row.outstanding, row.currency);
+  const { amountDue } = calculateAmountDue({ outstanding, discountTiers: listOfferedTiers(row) }, executionDate);
+  return JSON.stringify([outstanding, amountDue]);
+}
+
+async function invalidateChangedReservations(payables: Payables, changes: readonly InvoiceChange[]): Promise<void> {
+  const updates = new Map(
+    changes.flatMap(({ before, after }) => (before ? [[after.id, { before, after }] as const] : [])),
+  );
+  const reservations = await findReservations(payables, [...updates.keys()], 'reserved');
+  await invalidateReservations(
+    payables,
+    reservations.filter(({ invoiceId, executionDate }) => {
+      const update = updates.get(invoiceId);
+      return (
+        update && serializeAmountDue(update.before, executionDate) !== serializeAmountDue(update.after, executionDate)
+      );
+    }),
+  );
 }
 
 /**
@@ -106,18 +134,16 @@ export async function saveInvoices(
   effectiveDate = payables.scope.today,
 ): Promise<void> {
   const { transaction, scope } = payables;
-  const derivedChanges = changes.map(({ before, after }) => ({ before, after: deriveColumns(after, effectiveDate) }));
+  const derivedChanges = changes.map((change) => ({
+    before: change.before,
+    after: deriveColumns(change, effectiveDate),
+  }));
   await upsertInvoices(
     transaction,
     derivedChanges.map(({ after }) => after),
   );
   await recordDiscounts(transaction, scope.businessId, derivedChanges.flatMap(listDiscountChanges));
-  await invalidateReservations(
-    payables,
-    derivedChanges.flatMap(({ before, after }) =>
-      before && serializeAmountDue(before) !== serializeAmountDue(after) ? after.id : [],
-    ),
-  );
+  await invalidateChangedReservations(payables, derivedChanges);
 }
 
 export function createInvoiceChange(row: InvoiceRow, values: Partial<InvoiceRow>): InvoiceChange {

@@ -1,4 +1,3 @@
-import { reconcileInvoice } from '@bank/domain';
 import { unwindUncoveredCredit } from './creditApplications';
 import { findInvoiceRows, type InvoiceRow } from './invoiceRows';
 import type { Payables } from './payables';
@@ -37,12 +36,12 @@ export function settleAllocations(payables: Payables, paymentId: string): Promis
   }));
 }
 
-/** Takes a returned payment off its invoices. An invoice keeps a discount only if it earned it and stays settled without this payment. */
+/** Takes a returned payment, and the discount that it earned, off its invoices. */
 export async function reverseAllocations(payables: Payables, paymentId: string): Promise<void> {
-  await applyAllocations(payables, paymentId, 'reversed', (invoice, { amount, discount }) => {
-    const reversedInvoice = { ...invoice, paidCash: invoice.paidCash - amount };
-    const keepsDiscount = discount === 0 && reconcileInvoice(reversedInvoice, payables.scope.today).outstanding === 0;
-    return keepsDiscount ? reversedInvoice : { ...reversedInvoice, paidDiscount: 0, discountDate: null };
-  });
+  await applyAllocations(payables, paymentId, 'reversed', (invoice, { amount, discount }) => ({
+    ...invoice,
+    paidCash: invoice.paidCash - amount,
+    ...(discount > 0 && { paidDiscount: 0, discountDate: null }),
+  }));
   await unwindUncoveredCredit(payables);
 }

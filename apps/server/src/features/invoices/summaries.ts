@@ -12,7 +12,15 @@ export function selectSummaryRows(database: Database) {
   return database
     .selectFrom('invoices')
     .select(['id', 'number', 'issueDate', 'dueDate', 'currency', 'gross', 'payableAmount', 'outstanding'])
-    .select(['discountTiers', 'creditNoteTotal', 'paidDiscount', 'collectionMethod', 'hasOpenQuery'])
+    .select([
+      'discountTiers',
+      'creditNoteTotal',
+      'paidDiscount',
+      'collectionMethod',
+      'hasOpenQuery',
+      'isVoided',
+      'supersededBy',
+    ])
     .select(
       sql<string | null>`(
         select payment_id from invoice_allocations where invoice_id = invoices.id and status in ('reserved', 'dispatched')
@@ -37,6 +45,7 @@ export function toInvoiceSummary(row: SummaryRow, today: string): InvoiceSummary
     discountTiers: listOfferedTiers(row),
     reservedByPaymentId,
     collectionMethod,
+    withdrawal: row.supersededBy ? 'superseded' : row.isVoided ? 'voided' : null,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { Booking } from '@bank/contract';
 import type { CoreDependencies } from '../../dependencies';
 import type { ProcessorResult, ProcessorUpdate } from '../../ports/paymentProcessor';
 import { failPayment, type PaymentContext } from './endPayments';
@@ -52,27 +53,34 @@ async function decideOutcome(
   }
 }
 
-/** The first terminal result wins. A contradicting one is recorded for the operator and not applied. */
+/** Keeps a report that cannot be applied, for the operator. */
+export async function recordContradiction(
+  { transaction, scope }: PaymentContext,
+  payment: PaymentRow,
+  report: ProcessorResult | Booking,
+): Promise<void> {
+  await transaction
+    .insertInto('contradictingResults')
+    .values({
+      paymentId: payment.id,
+      businessId: payment.businessId,
+      paymentStatus: payment.status,
+      reportedStatus: 'status' in report ? report.status : report.type,
+      result: JSON.stringify(report),
+      receivedAt: scope.now,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** The first terminal result wins. A contradicting one is recorded and not applied. */
 export async function applyResult(
   context: PaymentContext,
   payment: PaymentRow,
   result: ProcessorResult,
 ): Promise<ResultOutcome> {
   const outcome = await decideOutcome(context, payment, result);
-  if (outcome === 'contradiction') {
-    await context.transaction
-      .insertInto('contradictingResults')
-      .values({
-        paymentId: payment.id,
-        businessId: payment.businessId,
-        paymentStatus: payment.status,
-        reportedStatus: result.status,
-        result: JSON.stringify(result),
-        receivedAt: context.scope.now,
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
+  if (outcome === 'contradiction') await recordContradiction(context, payment, result);
   return outcome;
 }
 

@@ -1,4 +1,5 @@
 import type { FeedEvent } from '@bank/contract';
+import { sumPayments } from '@bank/domain';
 import { createFieldError, parsePositiveMinorUnits, type RecordStatus } from '../../batchRecords';
 import { hashContent } from '../../contentHash';
 import type { Database } from '../../database/schema';
@@ -62,7 +63,13 @@ async function applyAmountEvent(payables: Payables, event: AmountEvent): Promise
     : namedInvoice;
   if (invoice.currency !== currency)
     throw createFieldError('currency', currency, `is not the invoice currency ${invoice.currency}`);
-  await saveInvoices(payables, [createInvoiceChange(invoice, { paidElsewhere: invoice.paidElsewhere + amount })], date);
+  // Another payment may have been made after `date`, and a discount needs all of them in time.
+  const settlementDate = sumPayments(invoice) > 0 ? scope.today : date;
+  await saveInvoices(
+    payables,
+    [createInvoiceChange(invoice, { paidElsewhere: invoice.paidElsewhere + amount })],
+    settlementDate,
+  );
   return 'created';
 }
 

@@ -86,7 +86,16 @@ export function normalizeRecord(record: InvoiceRecord, businessId: string) {
     throw createFieldError('businessId', record.businessId, 'is not the business of this API key');
   const amounts = normalizeAmounts(record);
   if (record.documentType === 'credit_note' || amounts.payableAmount < 0) {
-    const values = { number, issueDate, currency, referencedNumber, amount: Math.abs(amounts.payableAmount) };
+    // A negative document that references its own number is a credit note for the invoice with that number.
+    const isNegativeInvoice = record.documentType !== 'credit_note' && referencedNumber !== number;
+    const values = {
+      number,
+      issueDate,
+      currency,
+      referencedNumber,
+      isNegativeInvoice,
+      amount: Math.abs(amounts.payableAmount),
+    };
     return { documentType: 'credit_note' as const, values, contentHash: hashContent(values) };
   }
 
@@ -103,6 +112,7 @@ export function normalizeRecord(record: InvoiceRecord, businessId: string) {
       0,
       lines.reduce((total, { lineDiscount }) => total + lineDiscount, 0),
     ),
+    isCorrection: record.documentType === 'correction',
     supersededNumber: record.documentType === 'correction' && referencedNumber !== number ? referencedNumber : null,
   };
   assertRecordAmount('lines.lineDiscount', values.lineDiscount);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RecordResult } from '@bank/contract';
-import { addDays, findSupplierAccount } from '@bank/domain';
+import { addDays, excludeRestatedPayments, findSupplierAccount, sumPayments } from '@bank/domain';
 import { createFieldError, toRejection, type RecordStatus } from '../../batchRecords';
 import { recordAuditEvents } from '../audit/auditEvents';
 import { applyCorrections } from '../invoices/corrections';
@@ -39,8 +39,10 @@ const NEW_INVOICE_STATE = {
 async function assertUpdateAllowed(
   payables: Payables,
   stored: InvoiceRow,
-  { currency, supersededNumber }: NormalizedInvoice['values'],
+  { currency, supersededNumber, isCorrection }: NormalizedInvoice['values'],
 ): Promise<void> {
+  if (stored.isCorrection && !isCorrection)
+    throw createFieldError('number', stored.number, 'has been corrected, so only another correction can change it');
   if (supersededNumber !== null && stored.supersededNumber !== null && supersededNumber !== stored.supersededNumber) {
     throw createFieldError(
       'referencedNumber',
@@ -50,7 +52,7 @@ async function assertUpdateAllowed(
   }
   if (currency === stored.currency) return;
   const hasPayments =
-    stored.paidCash + stored.paidDiscount + stored.paidElsewhere + stored.creditNoteTotal + stored.appliedCredit > 0 ||
+    sumPayments(stored) + stored.paidDiscount + stored.creditNoteTotal > 0 ||
     (await findReservations(payables, [stored.id], 'dispatched')).length > 0;
   if (hasPayments)
     throw createFieldError(
@@ -70,11 +72,20 @@ function buildInvoiceChange(
   const after: InvoiceRow = {
     ...(stored ?? { ...NEW_INVOICE_STATE, id: randomUUID(), businessId }),
     ...values,
+    ...(stored && excludeRestatedPayments(values, stored)),
     contentHash,
     dueDate: values.dueDate ?? addDays(values.issueDate, termDays),
     supersededNumber: stored?.supersededNumber ?? values.supersededNumber,
   };
   return { before: stored, after, content: { ...content, isDueDateAssumed: values.dueDate === null } };
+}
+
+function createSignChangeError(number: string): Error {
+  return createFieldError(
+    'number',
+    number,
+    'is an invoice whose payable amount has the opposite sign; send a credit note or a new number',
+  );
 }
 
 function getStatus(previousHash: string | undefined, contentHash: string): RecordStatus {
@@ -90,13 +101,9 @@ function indexByNumber<Row extends { number: string }>(rows: readonly Row[]): Ma
 export async function storeRecords(payables: Payables, entries: readonly ValidEntry[]): Promise<RecordResult[]> {
   const { transaction } = payables;
   const { businessId, now } = payables.scope;
-  function listNumbers(documentType: NormalizedRecord['documentType']): string[] {
-    return entries.flatMap(({ record }) => (record.documentType === documentType ? record.values.number : []));
-  }
-  const storedInvoices = indexByNumber(
-    await findInvoiceRows(transaction, businessId, 'number', listNumbers('invoice')),
-  );
-  const storedCreditNotes = indexByNumber(await findCreditNotes(payables, 'number', listNumbers('credit_note')));
+  const numbers = entries.map(({ record }) => record.values.number);
+  const storedInvoices = indexByNumber(await findInvoiceRows(transaction, businessId, 'number', numbers));
+  const storedCreditNotes = indexByNumber(await findCreditNotes(payables, 'number', numbers));
   const supplierAccounts = await listSupplierAccounts(transaction, businessId);
   const invoiceChanges = new Map<string, InvoiceChange & { content: InvoiceContent }>();
   const creditNotes = new Map<string, CreditNote>();
@@ -106,12 +113,16 @@ export async function storeRecords(payables: Payables, entries: readonly ValidEn
     const { number } = record.values;
     if (record.documentType === 'credit_note') {
       const status = getStatus((creditNotes.get(number) ?? storedCreditNotes.get(number))?.contentHash, contentHash);
+      if (record.values.isNegativeInvoice && (invoiceChanges.has(number) || storedInvoices.has(number)))
+        throw createSignChangeError(number);
       if (status !== 'unchanged') creditNotes.set(number, { ...record.values, contentHash });
       return status;
     }
     const stored = storedInvoices.get(number);
     const status = getStatus((invoiceChanges.get(number)?.after ?? stored)?.contentHash, contentHash);
     if (status === 'unchanged') return status;
+    if ((creditNotes.get(number) ?? storedCreditNotes.get(number))?.isNegativeInvoice)
+      throw createSignChangeError(number);
     if (stored) await assertUpdateAllowed(payables, stored, record.values);
     invoiceChanges.set(number, buildInvoiceChange(businessId, record, stored, supplierAccounts));
     return status;
@@ -141,11 +152,11 @@ export async function storeRecords(payables: Payables, entries: readonly ValidEn
   if (invoiceChanges.size + creditNotes.size === 0) return results;
   const changes = [...invoiceChanges.values()];
   await saveInvoicesWithContent(payables, changes);
-  await applyCorrections(
+  const correctedInvoiceIds = await applyCorrections(
     payables,
     changes.map(({ after }) => after),
   );
-  await saveCreditNotes(payables, [...creditNotes.values()]);
+  await saveCreditNotes(payables, [...creditNotes.values()], correctedInvoiceIds);
   await unwindUncoveredCredit(payables);
   const details = {
     invoices: changes.map(({ after }) => [after.number, after.payableAmount, after.currency]),

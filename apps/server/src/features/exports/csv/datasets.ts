@@ -21,11 +21,7 @@ const generateInvoicesCsv: DatasetGenerator = (transaction, scope, range, locale
     [texts.invoiceNumber, ({ number }) => number],
     [texts.issueDate, ({ issueDate }) => issueDate],
     [texts.dueDate, ({ dueDate }) => dueDate],
-    [
-      texts.status,
-      ({ isSuperseded, isVoided, status }) =>
-        texts.invoiceStatuses[isSuperseded ? 'superseded' : isVoided ? 'voided' : status],
-    ],
+    [texts.status, ({ withdrawal, status }) => texts.invoiceStatuses[withdrawal ?? status]],
     [texts.currency, ({ gross }) => gross.currency],
     [texts.net, ({ net }) => net],
     [texts.vat, ({ vat }) => vat],

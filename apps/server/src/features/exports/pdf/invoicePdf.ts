@@ -93,7 +93,7 @@ export async function* generateInvoicePdf(
 
   drawTitle(writer, texts.invoice, invoice.number);
   if (supersededBy) drawSection(writer, texts.status, texts.formatSupersededBy(supersededBy.number), STYLES.danger);
-  else if (invoice.isVoided) drawSection(writer, texts.status, texts.voidedNotice, STYLES.danger);
+  else if (invoice.withdrawal === 'voided') drawSection(writer, texts.status, texts.voidedNotice, STYLES.danger);
   else if (supersedes) drawSection(writer, texts.status, texts.formatSupersedes(supersedes.number));
   drawColumns(writer, [
     ...(supplier ? [describeDestination(texts.supplier, supplier)] : []),
