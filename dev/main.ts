@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { DEFAULT_CONFIG } from '@bank/server/config';
 import { createServer, type Server } from '@bank/server/createServer';
-import { describeError } from '@bank/server/describeError';
+import { describeError } from '@bank/server/errors/describeError';
 import { systemClock } from '@bank/server/ports/clock';
 import { createServer as createViteServer } from 'vite';
 import { registerConsole } from './console/registerConsole';

@@ -1,6 +1,6 @@
-import { createConnectionError } from '@bank/server/assertMigrated';
+import { createConnectionError } from '@bank/server/database/assertMigrated';
 import { migrateDatabase } from '@bank/server/database/migrate';
-import { describeDatabaseUrl } from '@bank/server/describeError';
+import { describeDatabaseUrl } from '@bank/server/errors/describeError';
 import pg from 'pg';
 import { createPostgresDatabase } from './localDatabase';
 

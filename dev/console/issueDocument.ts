@@ -9,10 +9,10 @@ import {
   toDecimal,
   toDecimalString,
 } from '@bank/domain';
-import { ApiError } from '@bank/server/apiError';
+import { ApiError } from '@bank/server/errors/apiError';
 import type { CoreDependencies } from '@bank/server/dependencies';
 import { importInvoices } from '@bank/server/features/supplierFeed/importInvoices';
-import { parseInput } from '@bank/server/parseInput';
+import { parseInput } from '@bank/server/input/parseInput';
 import type { BusinessScope } from '@bank/server/scope';
 import * as v from 'valibot';
 

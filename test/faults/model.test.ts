@@ -1,4 +1,4 @@
-import { ApiError } from '@bank/server/apiError';
+import { ApiError } from '@bank/server/errors/apiError';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { listIntegrityProblems } from '../support/moneyTestServer';

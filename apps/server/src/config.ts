@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { BankConfig } from './adapters/bank/bankPaymentProcessor';
 import type { PayeeVerificationConfig } from './adapters/httpPayeeVerifier';
 import type { TwilioConfig } from './adapters/twilioSmsSender';
-import { settingSchemas } from './settingSchemas';
+import { settingSchemas } from './settings/settingSchemas';
 
 export interface ServerConfig {
   databaseUrl: string;

@@ -3,10 +3,10 @@ import { join } from 'node:path';
 import { createBankPaymentProcessor } from './adapters/bank/bankPaymentProcessor';
 import { createHttpPayeeVerifier } from './adapters/httpPayeeVerifier';
 import { createTwilioSmsSender } from './adapters/twilioSmsSender';
-import { assertMigrated } from './assertMigrated';
+import { assertMigrated } from './database/assertMigrated';
 import { readProductionConfig } from './config';
 import { createServer } from './createServer';
-import { describeError } from './describeError';
+import { describeError } from './errors/describeError';
 import { createMetricsServer } from './http/metrics';
 import { systemClock } from './ports/clock';
 

@@ -1,4 +1,4 @@
-import { describeDatabaseUrl, describeError } from '@bank/server/describeError';
+import { describeDatabaseUrl, describeError } from '@bank/server/errors/describeError';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { prepareDatabase } from '../../../dev/prepareDatabase';

@@ -1,4 +1,4 @@
-import { describeDatabaseUrl } from '../describeError';
+import { describeDatabaseUrl } from '../errors/describeError';
 import type { Cli } from './cli';
 
 export function addDatabaseCommands({

@@ -1,6 +1,6 @@
 import { MAX_DOCUMENT_BYTES, type RecordResult } from '@bank/contract';
 import type { CoreDependencies } from '../dependencies';
-import { describeError } from '../describeError';
+import { describeError } from '../errors/describeError';
 import { importDocuments } from '../features/supplierFeed/documents/importDocuments';
 import type { BusinessScope } from '../scope';
 import { readInvoiceFile } from './invoiceFiles';

@@ -3,7 +3,7 @@ import { readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { MAX_DOCUMENT_BYTES } from '@bank/contract';
-import { describeError } from '../describeError';
+import { describeError } from '../errors/describeError';
 import { assertDocumentSize, readInvoiceDocument } from '../features/supplierFeed/documents/readDocument';
 import { toStatedValues } from '../features/supplierFeed/documents/statedValues';
 

@@ -1,5 +1,5 @@
 import { readDatabaseUrl } from '../config';
-import { describeError } from '../describeError';
+import { describeError } from '../errors/describeError';
 import { addApiKeyCommands } from './apiKeyCommands';
 import { addBusinessCommands } from './businessCommands';
 import { createCli } from './cli';

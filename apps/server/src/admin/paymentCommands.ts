@@ -4,7 +4,7 @@ import { Argument } from 'commander';
 import * as v from 'valibot';
 import { STUCK_PAYMENT_MINUTES } from '../config';
 import { toFailureCode } from '../features/bankFeed/reasonCodes';
-import { parseInput } from '../parseInput';
+import { parseInput } from '../input/parseInput';
 import type { Cli } from './cli';
 import { parseInteger } from './options';
 

@@ -1,8 +1,8 @@
-import { assertMigrated } from '../assertMigrated';
+import { assertMigrated } from '../database/assertMigrated';
 import { createChangePublisher } from '../database/changeNotifier';
 import { createDatabase, createPool } from '../database/createDatabase';
 import type { CoreDependencies } from '../dependencies';
-import { describeError } from '../describeError';
+import { describeError } from '../errors/describeError';
 import { systemClock } from '../ports/clock';
 
 const POOL_SIZE = 4;

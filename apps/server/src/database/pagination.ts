@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type Page } from '@bank/contract';
 import * as v from 'valibot';
-import { ApiError } from '../apiError';
+import { ApiError } from '../errors/apiError';
 
 /** A keyset query reads one row more than a page, to learn whether another page follows. */
 export const PAGE_QUERY_LIMIT = PAGE_SIZE + 1;

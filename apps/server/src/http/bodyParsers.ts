@@ -2,8 +2,8 @@ import { pipeline } from 'node:stream/promises';
 import { MAX_DOCUMENTS_PER_REQUEST } from '@bank/contract';
 import Busboy from '@fastify/busboy';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { ApiError } from '../apiError';
-import { describeError } from '../describeError';
+import { ApiError } from '../errors/apiError';
+import { describeError } from '../errors/describeError';
 
 const MAX_JSON_DEPTH = 16;
 

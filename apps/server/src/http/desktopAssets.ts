@@ -1,7 +1,7 @@
 import { join, resolve, sep } from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { ApiError } from '../apiError';
+import { ApiError } from '../errors/apiError';
 
 const NON_PAGE_PATH = /^\/(api|auth|bank|supplier|health|metrics|assets)(\/|$)|\.[^/]*$/;
 

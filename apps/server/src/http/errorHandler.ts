@@ -1,7 +1,7 @@
 import { ERROR_STATUSES, type ApiErrorCode } from '@bank/contract';
 import { ORPCError, ValidationError } from '@orpc/server';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError } from '../apiError';
+import { ApiError } from '../errors/apiError';
 
 const MAX_REPORTED_ISSUES = 10;
 const MAX_ISSUE_LENGTH = 200;

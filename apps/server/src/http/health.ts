@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
-import { ApiError } from '../apiError';
+import { ApiError } from '../errors/apiError';
 import type { Database } from '../database/schema';
 
 export function registerHealthRoutes(fastify: FastifyInstance, database: Database): void {

@@ -1,6 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-import { ApiError } from '../apiError';
+import { ApiError } from '../errors/apiError';
 
 const WINDOW_MS = 60_000;
 const MAX_TRACKED_ADDRESSES = 100_000;

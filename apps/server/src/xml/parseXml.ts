@@ -1,5 +1,5 @@
 import { SaxesParser } from 'saxes';
-import { FormatError } from '../formatError';
+import { FormatError } from '../errors/formatError';
 
 const MAX_DEPTH = 64;
 /** Elements plus attributes. It bounds the memory of the tree. */

@@ -1,7 +1,7 @@
 import { paymentIdSchema } from '@bank/contract';
 import * as v from 'valibot';
 import { toFailureCode } from '../../features/bankFeed/reasonCodes';
-import { FormatError } from '../../formatError';
+import { FormatError } from '../../errors/formatError';
 import type { ProcessorResult, ProcessorUpdate } from '../../ports/paymentProcessor';
 import { findElement, findElements, findText, findTexts } from '../../xml/findElements';
 import { parseXml, type XmlElement } from '../../xml/parseXml';

@@ -1,6 +1,6 @@
 import type { ApiOutputs, ApprovalDetail, ApprovalSummary, Page, UserReference } from '@bank/contract';
 import { canDecidePayment, createMoney, hasSufficientFunds, sumByCurrency, sumMoney } from '@bank/domain';
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
 import { loadUserResolver } from '../businesses/directory';

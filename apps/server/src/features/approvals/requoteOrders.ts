@@ -1,6 +1,6 @@
 import type { ApprovalSummary } from '@bank/contract';
 import { findDiscountDeadline, groupDiscountDeadlines, requotePayments, type PaymentQuote } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
 import { listRates } from '../exchangeRates/rates';

@@ -1,10 +1,10 @@
 import { createTextSchema, idSchema } from '@bank/contract';
 import * as v from 'valibot';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Database } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
-import { parseInput } from '../../parseInput';
+import { parseInput } from '../../input/parseInput';
 import { getBusiness } from '../businesses/directory';
 import { createToken, hashSecret } from './secrets';
 import { NIL_UUID, recordSecurityEvent } from './securityEvents';

@@ -1,6 +1,6 @@
 import { SESSION, type AccessPolicy } from '@bank/contract';
 import type { FastifyRequest } from 'fastify';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';

@@ -1,4 +1,4 @@
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Transaction } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';
 import type { Session } from '../../scope';

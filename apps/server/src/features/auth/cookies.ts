@@ -1,7 +1,7 @@
 import { CSRF_HEADER } from '@bank/contract';
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyRequest } from 'fastify';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { ServerConfig } from '../../config';
 
 function isHttps({ publicUrl }: ServerConfig): boolean {

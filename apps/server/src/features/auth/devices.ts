@@ -1,9 +1,9 @@
 import { idSchema } from '@bank/contract';
 import * as v from 'valibot';
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import type { Database, Transaction } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
-import { parseInput } from '../../parseInput';
+import { parseInput } from '../../input/parseInput';
 import { recordSecurityEvent, type Actor } from './securityEvents';
 
 /** Sign-in starts from `deviceId` alone, before the business is known. */

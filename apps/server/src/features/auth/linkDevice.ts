@@ -1,5 +1,5 @@
 import type { DeviceCredential, SignedIn } from '@bank/contract';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Transaction } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { notifyUsers } from '../notifications/notifyUsers';

@@ -1,6 +1,6 @@
 import { LOCKOUT_SECONDS, MAX_FAILED_SIGN_INS } from '@bank/domain';
 import { sql } from 'kysely';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';
 import { limitFailures } from './rateLimits';

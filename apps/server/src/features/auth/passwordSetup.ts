@@ -1,5 +1,5 @@
 import type { SmsChallenge } from '@bank/contract';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
 import type { Dependencies } from '../../dependencies';

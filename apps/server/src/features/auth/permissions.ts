@@ -1,6 +1,6 @@
 import type { AccessPolicy } from '@bank/contract';
 import type { UserRole } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Session } from '../../scope';
 
 export function assertRole({ user }: Session, role: UserRole): void {

@@ -1,6 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyRequest } from 'fastify';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import { countSecondsUntil } from './time';
 

@@ -1,5 +1,5 @@
 import type { Tokens } from '@bank/contract';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Transaction } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';
 import type { AuthInput } from './inputs';

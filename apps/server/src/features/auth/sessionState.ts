@@ -1,6 +1,6 @@
 import { IDLE_TIMEOUT_SECONDS } from '@bank/domain';
 import { sql } from 'kysely';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import { hasElapsed } from './time';
 

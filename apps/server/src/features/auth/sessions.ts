@@ -1,6 +1,6 @@
 import type { Tokens } from '@bank/contract';
 import type { Insertable } from 'kysely';
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Database, Schema, Transaction } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';

@@ -1,6 +1,6 @@
 import type { SignedIn } from '@bank/contract';
 import { buildSignInSigningPayload } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';
 import { completeSignIn } from './completeSignIn';

@@ -2,7 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import type { SmsChallenge } from '@bank/contract';
 import { SMS_CODE_LENGTH, SMS_CODE_LIFETIME_SECONDS, SMS_RETRY_SECONDS } from '@bank/domain';
 import type { Selectable } from 'kysely';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database, Schema, Transaction } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { buildCodeText } from '../notifications/smsTexts';

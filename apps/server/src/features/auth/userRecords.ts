@@ -1,6 +1,6 @@
 import { createMoney, type Money } from '@bank/domain';
 import type { Selectable } from 'kysely';
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import type { Database, Schema, Transaction } from '../../database/schema';
 
 export const APPROVAL_LIMIT_CURRENCY = 'EUR';

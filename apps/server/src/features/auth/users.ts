@@ -1,9 +1,9 @@
 import { usernameSchema } from '@bank/contract';
 import type { Money, UserRole } from '@bank/domain';
-import { ApiError, createNotFoundError } from '../../apiError';
+import { ApiError, createNotFoundError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
-import { parseInput } from '../../parseInput';
+import { parseInput } from '../../input/parseInput';
 import type { BusinessScope } from '../../scope';
 import { getBusiness } from '../businesses/directory';
 import { revokeOtherDevices } from './devices';

@@ -6,8 +6,8 @@ import {
   parseMinorUnits,
   parsePositiveMinorUnits,
   type RecordStatus,
-} from '../../batchRecords';
-import { hashContent } from '../../contentHash';
+} from '../../input/batchRecords';
+import { hashContent } from '../../input/contentHash';
 import { runRetriedTransaction } from '../../database/retry';
 import type { Transaction } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';

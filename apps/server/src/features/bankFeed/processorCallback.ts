@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Dependencies } from '../../dependencies';
 import {
   PROCESSOR_CALLBACK_PATH,

@@ -3,7 +3,7 @@ import { isCountryCode, isTimeZone } from '@bank/domain';
 import * as v from 'valibot';
 import type { Database } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
-import { parseInput } from '../../parseInput';
+import { parseInput } from '../../input/parseInput';
 import { recordAuditEvents } from '../audit/auditEvents';
 import type { Business } from './directory';
 

@@ -1,6 +1,6 @@
 import type { UserReference } from '@bank/contract';
 import type { Selectable } from 'kysely';
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Database, Schema } from '../../database/schema';
 import { createScope, type BusinessScope } from '../../scope';

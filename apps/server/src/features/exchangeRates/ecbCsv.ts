@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import { FormatError } from '../../formatError';
+import { FormatError } from '../../errors/formatError';
 
 /** The rates of one date, as written in the file. */
 export interface RateRow {

@@ -1,6 +1,6 @@
 import { getToday, type ExchangeRate } from '@bank/domain';
 import type { CoreDependencies } from '../../dependencies';
-import { FormatError } from '../../formatError';
+import { FormatError } from '../../errors/formatError';
 
 const ECB_TIME_ZONE = 'Europe/Berlin';
 

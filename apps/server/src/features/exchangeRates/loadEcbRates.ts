@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
 import type { ExchangeRate } from '@bank/domain';
 import { sendRequest } from '../../adapters/httpClient';
-import { FormatError } from '../../formatError';
+import { FormatError } from '../../errors/formatError';
 import { parseEcbRates } from './parseEcbRates';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;

@@ -1,7 +1,7 @@
 import { BASE_CURRENCY, getLaterDate, isIsoDate, toIsoDate, type ExchangeRate } from '@bank/domain';
 import Big from 'big.js';
 import { DateTime } from 'luxon';
-import { FormatError, quoteValue } from '../../formatError';
+import { FormatError, quoteValue } from '../../errors/formatError';
 import { findElements } from '../../xml/findElements';
 import { parseXml } from '../../xml/parseXml';
 import { readCsvRows, type RateRow } from './ecbCsv';

@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
 import { getBusiness } from '../businesses/directory';

@@ -1,5 +1,5 @@
 import { EventEmitter, once } from 'node:events';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 

@@ -1,6 +1,6 @@
 import type { InvoiceQuery } from '@bank/contract';
 import type { QueryReason } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
 import { recordAuditEvents } from '../audit/auditEvents';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { InvoiceQuery } from '@bank/contract';
-import { ApiError, createNotFoundError } from '../../apiError';
+import { ApiError, createNotFoundError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
 import { recordAuditEvents } from '../audit/auditEvents';

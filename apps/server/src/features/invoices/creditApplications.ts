@@ -1,5 +1,5 @@
 import { calculateAmountDue, findInvoiceBlock, getMinimumMoney, type Money } from '@bank/domain';
-import { ApiError, createNotFoundError } from '../../apiError';
+import { ApiError, createNotFoundError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
 import { recordAuditEvents } from '../audit/auditEvents';

@@ -2,7 +2,7 @@ import { dateSchema, type InvoiceDetail, type Page } from '@bank/contract';
 import { createMoney, findSupplierAccount, normalizeIban } from '@bank/domain';
 import { sql } from 'kysely';
 import * as v from 'valibot';
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import { matchAny } from '../../database/expressions';
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from '../../database/pagination';
 import type { Database } from '../../database/schema';

@@ -1,6 +1,6 @@
 import type { InvoiceBalance } from '@bank/domain';
 import type { Selectable } from 'kysely';
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import { matchAny } from '../../database/expressions';
 import type { Database, Schema } from '../../database/schema';
 

@@ -1,4 +1,4 @@
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Payables } from './payables';
 import { findReservations } from './reservations';
 

@@ -1,6 +1,6 @@
 import { BASE_CURRENCY, toDestination, validatePayee, type Destination, type PayeeInput } from '@bank/domain';
 import { sql } from 'kysely';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';

@@ -1,7 +1,7 @@
 import type { Account } from '@bank/contract';
 import { createMoney, isCurrencyCode, parseIban, type Money } from '@bank/domain';
 import type { Selectable } from 'kysely';
-import { ApiError, createNotFoundError } from '../../apiError';
+import { ApiError, createNotFoundError } from '../../errors/apiError';
 import { matchAny } from '../../database/expressions';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Database, Schema, Transaction } from '../../database/schema';

@@ -1,7 +1,7 @@
 import { MAX_PAYEES_PER_USER, type Payee } from '@bank/contract';
 import { toDestination, validatePayee, type PayeeInput } from '@bank/domain';
 import type { Selectable } from 'kysely';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import { matchAny } from '../../database/expressions';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import { runRetriedTransaction } from '../../database/retry';

@@ -9,7 +9,7 @@ import {
   type PaymentInstruction,
   type PaymentQuote,
 } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import { matchAny } from '../../database/expressions';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Transaction } from '../../database/schema';

@@ -1,5 +1,5 @@
 import { ACTIVE_PAYMENT_STATUSES } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
 import { markPayeeDeleted } from '../payees/payees';

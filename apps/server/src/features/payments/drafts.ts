@@ -1,6 +1,6 @@
 import { allocateToInvoice, createMoney, getTransferType, sumMoney, type PaymentTerms } from '@bank/domain';
 import { sql } from 'kysely';
-import { ApiError, createNotFoundError } from '../../apiError';
+import { ApiError, createNotFoundError } from '../../errors/apiError';
 import { runRetriedTransaction } from '../../database/retry';
 import type { Database, Transaction } from '../../database/schema';
 import type { BusinessScope, Session } from '../../scope';

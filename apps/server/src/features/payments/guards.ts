@@ -6,7 +6,7 @@ import {
   type PaymentQuote,
   type SigningAction,
 } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Session } from '../../scope';
 import { verifyDeviceSignature } from '../auth/verifySignature';
 

@@ -1,5 +1,5 @@
 import { createMoney } from '@bank/domain';
-import { ApiError, createNotFoundError } from '../../apiError';
+import { ApiError, createNotFoundError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';
 import type { ProcessorResult } from '../../ports/paymentProcessor';

@@ -9,7 +9,7 @@ import {
   type PaymentQuote,
   type QuoteContext,
 } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
 import { listActiveUsers } from '../businesses/directory';

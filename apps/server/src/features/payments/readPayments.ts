@@ -9,7 +9,7 @@ import {
 } from '@bank/contract';
 import { ACTIVE_PAYMENT_STATUSES, createMoney, PAYMENT_STATUSES, type PaymentStatus } from '@bank/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import { createPage, decodeSequenceCursor, PAGE_QUERY_LIMIT, STREAM_CHUNK_SIZE } from '../../database/pagination';
 import type { Database } from '../../database/schema';
 import { listAuditEvents } from '../audit/auditEvents';

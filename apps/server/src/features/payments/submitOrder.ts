@@ -1,6 +1,6 @@
 import type { SubmissionResult } from '@bank/contract';
-import { ApiError } from '../../apiError';
-import { hashContent } from '../../contentHash';
+import { ApiError } from '../../errors/apiError';
+import { hashContent } from '../../input/contentHash';
 import { createBatchQueue } from '../../database/batchQueue';
 import { runRetriedTransaction } from '../../database/retry';
 import type { Dependencies } from '../../dependencies';

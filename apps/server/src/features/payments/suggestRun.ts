@@ -8,7 +8,7 @@ import {
   type Money,
 } from '@bank/domain';
 import { sql } from 'kysely';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
 import { getCreditBalance } from '../invoices/creditBalances';

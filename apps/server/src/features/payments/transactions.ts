@@ -1,4 +1,4 @@
-import { createNotFoundError } from '../../apiError';
+import { createNotFoundError } from '../../errors/apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import { runRetriedTransaction, WriteConflictError } from '../../database/retry';
 import type { Database } from '../../database/schema';

@@ -1,6 +1,6 @@
 import type { QrCode, QrCodeStatus, ScanResult } from '@bank/contract';
 import { canDecidePayment } from '@bank/domain';
-import { ApiError, createNotFoundError } from '../../apiError';
+import { ApiError, createNotFoundError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
 import { assertRole } from '../auth/permissions';

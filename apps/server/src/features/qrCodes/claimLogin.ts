@@ -1,6 +1,6 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { QrCodeStatus } from '@bank/contract';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Dependencies } from '../../dependencies';
 import { hashSecret } from '../auth/secrets';
 import { issueDesktopToken } from '../auth/sessions';

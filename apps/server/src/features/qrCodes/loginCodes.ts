@@ -1,6 +1,6 @@
 import type { QrCode, ScanResult } from '@bank/contract';
 import { QR_CODE_LIFETIME_SECONDS } from '@bank/domain';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { CoreDependencies } from '../../dependencies';
 import type { Session } from '../../scope';
 import { consumeRateLimit } from '../auth/rateLimits';

@@ -1,6 +1,6 @@
 import { parseQrPayload } from '@bank/domain';
 import type { Selectable, Updateable } from 'kysely';
-import { ApiError } from '../../apiError';
+import { ApiError } from '../../errors/apiError';
 import type { Schema, Transaction } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';
 import type { Session } from '../../scope';

@@ -1,7 +1,7 @@
 import type { FeedEvent } from '@bank/contract';
 import { sumPayments } from '@bank/domain';
-import { createFieldError, parsePositiveMinorUnits, type RecordStatus } from '../../batchRecords';
-import { hashContent } from '../../contentHash';
+import { createFieldError, parsePositiveMinorUnits, type RecordStatus } from '../../input/batchRecords';
+import { hashContent } from '../../input/contentHash';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
 import { recordAuditEvents } from '../audit/auditEvents';

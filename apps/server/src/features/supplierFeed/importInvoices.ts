@@ -1,5 +1,5 @@
 import { invoiceRecordSchema, type RecordResult } from '@bank/contract';
-import { parseRecord, toRejection } from '../../batchRecords';
+import { parseRecord, toRejection } from '../../input/batchRecords';
 import type { CoreDependencies } from '../../dependencies';
 import type { BusinessScope } from '../../scope';
 import type { OriginalDocument } from '../invoices/originalDocuments';

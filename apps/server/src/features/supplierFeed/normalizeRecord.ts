@@ -1,7 +1,7 @@
 import type { InvoiceRecord } from '@bank/contract';
 import { calculateLineTotal, compareDecimals, roundDecimal, type StatedDiscountTier } from '@bank/domain';
-import { assertRecordAmount, createFieldError, parseMinorUnits } from '../../batchRecords';
-import { hashContent } from '../../contentHash';
+import { assertRecordAmount, createFieldError, parseMinorUnits } from '../../input/batchRecords';
+import { hashContent } from '../../input/contentHash';
 import type { StoredInvoiceLine } from '../../database/tables/invoices';
 
 function normalizeLine(line: InvoiceRecord['lines'][number], index: number, currency: string): StoredInvoiceLine {

@@ -1,5 +1,5 @@
 import { feedEventSchema } from '@bank/contract';
-import { applyEachRecord } from '../../batchRecords';
+import { applyEachRecord } from '../../input/batchRecords';
 import { supplierApi } from '../../http/api';
 import { listBusinessQueries } from '../invoiceQueries/listQueries';
 import { closeQuery, replyToQuery } from '../invoiceQueries/updateQuery';

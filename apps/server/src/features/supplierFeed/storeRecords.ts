@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { RecordResult } from '@bank/contract';
 import { addDays, excludeRestatedPayments, findSupplierAccount, sumPayments } from '@bank/domain';
-import { createFieldError, toRejection, type RecordStatus } from '../../batchRecords';
+import { createFieldError, toRejection, type RecordStatus } from '../../input/batchRecords';
 import { recordAuditEvents } from '../audit/auditEvents';
 import { applyCorrections } from '../invoices/corrections';
 import { unwindUncoveredCredit } from '../invoices/creditApplications';

@@ -1,5 +1,5 @@
 import { toCalendarDate, toIsoDate } from '@bank/domain';
-import { FormatError } from '../../../formatError';
+import { FormatError } from '../../../errors/formatError';
 import { findElement, findElements, findTexts } from '../../../xml/findElements';
 import type { XmlElement } from '../../../xml/parseXml';
 import { assertTextLength, createFieldError, readDate, readDecimal } from './fields';

@@ -2,7 +2,7 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { MAX_DOCUMENT_BYTES } from '@bank/contract';
-import { FormatError } from '../../../formatError';
+import { FormatError } from '../../../errors/formatError';
 
 // On a damaged file, pdf-lib can run for minutes or exhaust the heap, so PDFs are parsed in a child process.
 const TIMEOUT_MS = 10_000;

@@ -1,5 +1,5 @@
 import { isIsoDate } from '@bank/domain';
-import { FormatError, quoteValue } from '../../../formatError';
+import { FormatError, quoteValue } from '../../../errors/formatError';
 import { findElement, findElements, findTexts } from '../../../xml/findElements';
 import type { XmlElement } from '../../../xml/parseXml';
 

@@ -2,7 +2,7 @@ import { parse } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 import type { RecordResult } from '@bank/contract';
 import type { CoreDependencies } from '../../../dependencies';
-import { FormatError } from '../../../formatError';
+import { FormatError } from '../../../errors/formatError';
 import type { BusinessScope } from '../../../scope';
 import { importInvoices, type OriginalDocument } from '../importInvoices';
 import { isPdf } from './extractInvoiceXml';

@@ -1,5 +1,5 @@
 import { MAX_DOCUMENT_BYTES } from '@bank/contract';
-import { FormatError, quoteValue } from '../../../formatError';
+import { FormatError, quoteValue } from '../../../errors/formatError';
 import { parseXml, type XmlElement } from '../../../xml/parseXml';
 import { extractInvoiceXml, isPdf } from './extractInvoiceXml';
 import type { InvoiceDocument } from './invoiceDocument';

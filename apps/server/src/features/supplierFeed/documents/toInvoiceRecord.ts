@@ -1,7 +1,7 @@
 import { MAX_INVOICE_LINES, type InvoiceRecordInput } from '@bank/contract';
 import { isCurrencyCode, type CollectionMethod } from '@bank/domain';
 import Big from 'big.js';
-import { FormatError, quoteValue } from '../../../formatError';
+import { FormatError, quoteValue } from '../../../errors/formatError';
 import { toDiscountTiers } from './discountTiers';
 import type { DocumentLine, InvoiceDocument } from './invoiceDocument';
 import { removeSkontoEntries } from './skontoEntries';

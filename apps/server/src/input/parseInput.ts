@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { ApiError } from './apiError';
+import { ApiError } from '../errors/apiError';
 
 /** Validates input that did not arrive through the contract. The error names each invalid field. */
 export function parseInput<Schema extends v.GenericSchema>(schema: Schema, input: unknown): v.InferOutput<Schema> {

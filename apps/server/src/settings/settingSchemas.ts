@@ -1,7 +1,7 @@
 import { isIP } from 'node:net';
 import { BASE_CURRENCY, normalizeIdentifier, parseNonNegativeAmount } from '@bank/domain';
 import * as v from 'valibot';
-import { isSecureUrl } from './adapters/httpClient';
+import { isSecureUrl } from '../adapters/httpClient';
 
 // The description of a schema completes the message "<name> is invalid: expected …".
 

@@ -1,6 +1,6 @@
-import { listPendingMigrations } from './database/migrate';
-import type { Database } from './database/schema';
-import { describeDatabaseUrl } from './describeError';
+import { listPendingMigrations } from './migrate';
+import type { Database } from './schema';
+import { describeDatabaseUrl } from '../errors/describeError';
 
 export function createConnectionError(databaseUrl: string, cause: unknown): Error {
   return new Error(`cannot use PostgreSQL at ${describeDatabaseUrl(databaseUrl)} (set by DATABASE_URL)`, { cause });

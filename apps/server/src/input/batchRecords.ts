@@ -1,7 +1,7 @@
 import type { RecordResult } from '@bank/contract';
 import { parseDecimalAmount, type DecimalAmountErrorCode } from '@bank/domain';
 import * as v from 'valibot';
-import { ApiError } from './apiError';
+import { ApiError } from '../errors/apiError';
 
 export type RecordStatus = Exclude<RecordResult['status'], 'rejected'>;
 

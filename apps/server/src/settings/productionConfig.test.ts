@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DEFAULT_CONFIG, readDatabaseUrl, readProductionConfig } from './config';
+import { DEFAULT_CONFIG, readDatabaseUrl, readProductionConfig } from '../config';
 
 const requiredSettings = {
   DATABASE_URL: 'postgres://bank:password@database.example/bank',
