@@ -28,6 +28,7 @@ export function createDateFormats(locale: string) {
     formatDayMonth: createCalendarFormat({ day: 'numeric', month: 'short' }),
     formatLongDate: createCalendarFormat({ ...DATE, month: 'long' }),
     formatWeekday: createCalendarFormat({ weekday: 'long' }),
+    formatShortWeekday: createCalendarFormat({ weekday: 'short' }),
     formatMonth: createCalendarFormat({ month: 'long', year: 'numeric' }),
     formatShortMonth: createCalendarFormat({ month: 'short' }),
     formatTime,
