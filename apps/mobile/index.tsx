@@ -4,12 +4,17 @@ import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createNativeAdapters } from './src/adapters/nativeAdapters';
-import { enableScreenProtection } from './src/adapters/screenProtection';
-import { App } from './src/App';
+import { useScreenProtection } from './src/adapters/screenProtection';
+import { createApp } from './src/App';
 
 const apiUrl: unknown = Constants.expoConfig?.extra?.apiUrl;
 if (typeof apiUrl !== 'string') throw new Error('extra.apiUrl is missing from the app configuration');
 
-const adapters = createNativeAdapters();
-void enableScreenProtection();
-registerRootComponent(() => <App apiUrl={apiUrl} adapters={adapters} />);
+const App = createApp(apiUrl, createNativeAdapters());
+
+function ProtectedApp() {
+  useScreenProtection();
+  return <App />;
+}
+
+registerRootComponent(ProtectedApp);

@@ -1,5 +1,5 @@
 import '@expo/metro-runtime';
-import { App } from '@bank/mobile/src/App';
+import { createApp } from '@bank/mobile/src/App';
 import { registerRootComponent } from 'expo';
 import { enableScreens } from 'react-native-screens';
 import { createBrowserAdapters } from './browserAdapters';
@@ -14,5 +14,5 @@ configureLocalQrDecoder();
 enableScreens();
 void claimDeviceIndex().then((deviceIndex) => {
   const adapters = createBrowserAdapters(deviceIndex);
-  registerRootComponent(() => <App apiUrl={apiUrl} adapters={adapters} />);
+  registerRootComponent(createApp(apiUrl, adapters));
 });

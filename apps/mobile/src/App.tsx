@@ -1,5 +1,5 @@
 import { ExpoRoot } from 'expo-router';
-import { useState } from 'react';
+import { AppState } from 'react-native';
 import type { AppAdapters } from './adapters/appAdapters';
 import { AppProviders } from './AppProviders';
 import { createAppClient } from './createAppClient';
@@ -7,11 +7,22 @@ import { createAppClient } from './createAppClient';
 // The explicit context lets entry points in other directories load the same routes.
 const routeContext = require.context('./app');
 
-export function App({ apiUrl, adapters }: { apiUrl: string; adapters: AppAdapters }) {
-  const [client] = useState(() => createAppClient(apiUrl, adapters));
-  return (
-    <AppProviders client={client} adapters={adapters}>
-      <ExpoRoot context={routeContext} />
-    </AppProviders>
-  );
+/**
+ * Returns the root component. Android remounts it whenever it recreates the activity, so the client lives outside it:
+ * a second client would reuse the refresh token of the first, which revokes the session.
+ */
+export function createApp(apiUrl: string, adapters: AppAdapters) {
+  const client = createAppClient(apiUrl, adapters);
+  AppState.addEventListener('change', (state) => {
+    // "inactive" is transient: the app switcher or the biometric prompt on iOS.
+    if (state !== 'inactive') client.setForeground(state === 'active');
+  });
+
+  return function App() {
+    return (
+      <AppProviders client={client} adapters={adapters}>
+        <ExpoRoot context={routeContext} />
+      </AppProviders>
+    );
+  };
 }

@@ -27,7 +27,8 @@ export function RootLayout() {
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ThemeProvider value={navigationTheme}>
         <PendingRouteProvider>
-          <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
+          {/* A transition would show the figures of a session that timed out in the background. */}
+          <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
             <Stack.Protected guard={isSignedIn}>
               <Stack.Screen name="(signedIn)" />
             </Stack.Protected>
