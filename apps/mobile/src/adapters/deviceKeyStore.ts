@@ -28,12 +28,12 @@ export const deviceKeyStore: DeviceKeyStore = {
     return (await createKeys(keyAlias, 'ec256', undefined, allowsDevicePin)).publicKey;
   },
   async signPayload(keyAlias, payload, promptText) {
-    const result = await signWithOptions({ keyAlias, data: payload, promptTitle: promptText }).catch(
-      (error: unknown) => {
-        const { code, message } = error as { code?: string; message?: string };
-        throw toSignatureError(code, message);
-      },
-    );
+    // Without promptSubtitle, Android shows the library's English default.
+    const options = { keyAlias, data: payload, promptTitle: promptText, promptSubtitle: '' };
+    const result = await signWithOptions(options).catch((error: unknown) => {
+      const { code, message } = error as { code?: string; message?: string };
+      throw toSignatureError(code, message);
+    });
     if (!result.success || !result.signature) throw toSignatureError(result.errorCode, result.error);
     return result.signature;
   },

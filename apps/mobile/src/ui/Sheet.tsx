@@ -36,6 +36,8 @@ function OpenSheet({ title, onClose, isScrollable = true, isFullHeight = false, 
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // By default, iOS rotates to portrait while a modal is open.
+      supportedOrientations={['portrait', 'landscape']}
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}

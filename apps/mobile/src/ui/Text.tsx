@@ -21,6 +21,8 @@ export function Text({ variant = 'body', weight, color = 'text', align, isTabula
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'figure' ? MAX_FIGURE_SCALE : undefined}
+      // Unlike View, the native Text ignores aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       {...props}
       style={[
         typography[variant],

@@ -26,6 +26,8 @@ export function TextField({ label, labelNote, error, hint, counter, suffix, ...i
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint ?? undefined}
+          // iOS keeps the caret of a multiline input above the keyboard only if the input grows instead of scrolling.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...themeProps}
           {...inputProps}
           secureTextEntry={inputProps.secureTextEntry && !isRevealed}
@@ -57,6 +59,6 @@ export function TextField({ label, labelNote, error, hint, counter, suffix, ...i
 }
 
 const styles = StyleSheet.create({
-  multiline: { minHeight: 148, maxHeight: 200, textAlignVertical: 'top' },
+  multiline: { minHeight: 148, textAlignVertical: 'top' },
   suffix: { paddingRight: spacing.md },
 });
