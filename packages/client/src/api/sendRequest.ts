@@ -12,11 +12,30 @@ export interface DownloadedFile {
   content: Uint8Array<ArrayBuffer>;
 }
 
+/** On Android, `arrayBuffer()` of Expo's fetch resolves with a truncated body after a dropped connection. */
+async function readCompleteContent({ body }: Response): Promise<Uint8Array<ArrayBuffer>> {
+  const reader = body?.getReader();
+  const chunks: Uint8Array[] = [];
+  for (let result = await reader?.read(); result?.value; result = await reader?.read()) chunks.push(result.value);
+
+  const content = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    content.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return content;
+}
+
 async function readBody(response: Response): Promise<unknown> {
   const fileName = getFilenameFromContentDisposition(response.headers.get('content-disposition') ?? '');
   if (fileName === undefined) return JSON.parse(await response.text());
   const [mediaType = ''] = (response.headers.get('content-type') ?? '').split(';');
-  return { fileName, mediaType, content: new Uint8Array(await response.arrayBuffer()) } satisfies DownloadedFile;
+  return { fileName, mediaType, content: await readCompleteContent(response) } satisfies DownloadedFile;
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('signal aborted'))));
 }
 
 /**
@@ -46,7 +65,8 @@ export async function sendRequest(request: StandardRequest, timeoutMs: number): 
       redirect: 'error',
       signal: controller.signal,
     });
-    const body = await readBody(response);
+    // Expo's body stream ignores the signal when the connection failed before the first read.
+    const body = await Promise.race([readBody(response), rejectOnAbort(controller.signal)]);
     if (!response.ok && !isORPCErrorJson(body)) throw new Error(`status ${response.status} has no API error body`);
     return { status: response.status, headers: {}, body: () => Promise.resolve(body) };
   } catch (cause) {
