@@ -37,3 +37,8 @@ export function getErrorData(error: unknown): ApiErrorData {
 export function isServerRefusal(error: unknown): boolean {
   return error instanceof ORPCError && error.status < 500;
 }
+
+/** True when the server refused the session or its request rate, whatever the request contained. */
+export function isAccessRefusal(error: unknown): boolean {
+  return error instanceof ORPCError && [401, 429].includes(error.status);
+}

@@ -138,6 +138,8 @@ describe('submitOrder', () => {
 
 describe.each([
   ['a lost response', new ClientError('NO_RESPONSE')],
+  ['status 401', new ORPCError('SESSION_EXPIRED', { status: 401 })],
+  ['status 429', new ORPCError('TOO_MANY_REQUESTS')],
   ['status 500', new ORPCError('INTERNAL_SERVER_ERROR')],
   ['status 503', new ORPCError('SERVICE_UNAVAILABLE')],
 ])('after %s', (_, error) => {

@@ -1,7 +1,7 @@
 import type { AppApiClient } from '@bank/contract';
 import { buildPaymentSigningPayload, type PaymentQuote } from '@bank/domain';
 import { createStore } from 'zustand/vanilla';
-import { getErrorCode, isServerRefusal } from '../api';
+import { getErrorCode, isAccessRefusal, isServerRefusal } from '../api';
 import { findReviewBlock, type Order } from './order';
 
 export interface SubmissionAttempt extends Order {
@@ -50,6 +50,14 @@ export interface SubmissionResolution {
 
 export type OrderSubmitter = ReturnType<typeof createOrderSubmitter>;
 
+/**
+ * The HTTP stack repeats a request on its own after a dropped connection. A refusal that precedes the lookup of the
+ * order id can therefore answer the repeat of an accepted submission.
+ */
+function isDefiniteFailure(error: unknown): boolean {
+  return getErrorCode(error) === 'OFFLINE' || (isServerRefusal(error) && !isAccessRefusal(error));
+}
+
 /** Submits one order at a time, and no further order until the outcome of the last attempt is known. */
 export function createOrderSubmitter({ api, journal, createId, signPayload }: SubmitterDependencies) {
   let unresolvedAttempt = journal.readAttempt();
@@ -88,7 +96,7 @@ export function createOrderSubmitter({ api, journal, createId, signPayload }: Su
     try {
       await api.submitOrder({ ...attempt, signedPayload, signature });
     } catch (error) {
-      if (!isServerRefusal(error) && getErrorCode(error) !== 'OFFLINE') return { kind: 'unresolved' };
+      if (!isDefiniteFailure(error)) return { kind: 'unresolved' };
       await closeAttempt();
       throw error;
     }
