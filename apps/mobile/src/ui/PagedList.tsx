@@ -13,6 +13,7 @@ interface PagedQueryState extends QueryState {
   isFetchNextPageError?: boolean;
   isFetching?: boolean;
   fetchNextPage?: (options: { cancelRefetch: boolean }) => Promise<unknown>;
+  onVisibleRowChange?: (rowIndex: number) => void;
 }
 
 interface PagedListProps<Item> {
@@ -53,6 +54,9 @@ export function PagedList<Item>({ query, items, getKey, renderItem, header, empt
       // Otherwise a new first row is inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
+      onViewableItemsChanged={({ viewableItems: [firstRow] }) => {
+        if (firstRow) query.onVisibleRowChange?.(firstRow.index ?? 0);
+      }}
       onEndReached={() => void loadNextPage()}
       onEndReachedThreshold={1}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}

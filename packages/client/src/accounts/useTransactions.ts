@@ -1,13 +1,6 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useApi } from '../api';
-import { cursorOptions, selectPageItems } from '../pagination';
+import { getPagedQueryOptions, usePagedQuery } from '../pagination';
 
 export function useTransactions(accountId: string) {
-  return useInfiniteQuery(
-    useApi().accounts.listTransactions.infiniteOptions({
-      input: (cursor: string | undefined) => ({ accountId, cursor }),
-      ...cursorOptions,
-      select: selectPageItems,
-    }),
-  );
+  return usePagedQuery(getPagedQueryOptions(useApi().accounts.listTransactions, { accountId }));
 }

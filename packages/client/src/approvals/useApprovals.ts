@@ -1,6 +1,6 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { getErrorCode, useApi } from '../api';
-import { cursorOptions, selectPageItems } from '../pagination';
+import { getPagedQueryOptions, usePagedQuery } from '../pagination';
 
 export function useApprovalCounts() {
   return useQuery(useApi().approvals.countApprovals.queryOptions());
@@ -8,13 +8,7 @@ export function useApprovalCounts() {
 
 /** `data` is the list of all loaded pending orders. */
 export function useApprovalList() {
-  return useInfiniteQuery(
-    useApi().approvals.listApprovals.infiniteOptions({
-      input: (cursor: string | undefined) => ({ cursor }),
-      ...cursorOptions,
-      select: selectPageItems,
-    }),
-  );
+  return usePagedQuery(getPagedQueryOptions(useApi().approvals.listApprovals, {}));
 }
 
 /** `isDecided` means that the order was approved, rejected or cancelled; `query.data` is then outdated. */

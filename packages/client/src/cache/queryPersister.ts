@@ -5,7 +5,7 @@ import type { EncryptedFiles } from './encryptedFiles';
 import { restoreQueryRecords, toQueryRecords } from './queryRecords';
 
 /** Increase when the shape of a response changes; files of other versions are deleted. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 const FILE_PREFIX = 'queries.';
 const VERSIONED_FILE_PREFIX = `${FILE_PREFIX}v${CACHE_VERSION}.`;
 const WRITE_INTERVAL_MS = 500;

@@ -1,8 +1,8 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDefaultAccount } from '../accounts';
 import { useApi } from '../api';
-import { cursorOptions, selectPageItems } from '../pagination';
+import { getPagedQueryOptions, usePagedQuery } from '../pagination';
 import { usePeriod, type DateRange } from '../periods';
 
 export function useDiscountReports(range: DateRange) {
@@ -18,14 +18,10 @@ export function useDiscounts() {
 
   const reports = reportsQuery.data ?? [];
   const report = reports.find(({ currency }) => currency === (chosenCurrency ?? defaultCurrency)) ?? reports[0];
-  const recordsQuery = useInfiniteQuery(
-    useApi().discounts.listDiscounts.infiniteOptions({
-      input: (cursor: string | undefined) => ({ ...period.range, currency: report?.currency, cursor }),
-      ...cursorOptions,
-      select: selectPageItems,
-      enabled: report !== undefined,
-    }),
-  );
+  const recordsQuery = usePagedQuery({
+    ...getPagedQueryOptions(useApi().discounts.listDiscounts, { ...period.range, currency: report?.currency }),
+    enabled: report !== undefined,
+  });
   const currencyOptions = reports.map(({ currency }) => ({ value: currency, label: currency }));
   return { period, reportsQuery, report, currencyOptions, setCurrency, recordsQuery };
 }

@@ -15,7 +15,8 @@ function readTabPages(queryClient: QueryClient, api: Api, tab: InvoiceTab) {
   const state = queryClient.getQueryState(getInvoiceListOptions(api, { tab }).queryKey);
   if (!state?.data) return null;
   const isComplete = state.data.pages.at(-1)?.nextCursor === null;
-  return { data: selectPageItems(state.data), dataUpdatedAt: state.dataUpdatedAt, isComplete };
+  const dataUpdatedAt = Math.min(...state.data.pages.map(({ staleSince }) => staleSince ?? state.dataUpdatedAt));
+  return { data: selectPageItems(state.data), dataUpdatedAt, isComplete };
 }
 
 function readSnapshot(queryClient: QueryClient, api: Api): CachedInvoices | null {

@@ -1,7 +1,7 @@
 import type { ApiOutputs, InvoiceListInput } from '@bank/contract';
 import { queryOptions } from '@tanstack/react-query';
 import type { Api } from '../api';
-import { cursorOptions } from '../pagination';
+import { getPagedQueryOptions } from '../pagination';
 
 /** Bounds the offline cache at 1,000 invoices. */
 const MAX_SNAPSHOT_PAGE_COUNT = 20;
@@ -9,11 +9,7 @@ const MAX_SNAPSHOT_PAGE_COUNT = 20;
 export type SnapshotEntry = ApiOutputs['invoiceQueries']['listUnpaidInvoiceDetails']['items'][number];
 
 export function getInvoiceListOptions(api: Api, input: Partial<InvoiceListInput>) {
-  return api.invoices.listInvoices.infiniteOptions({
-    input: (cursor: string | undefined) => ({ ...input, cursor }),
-    ...cursorOptions,
-    meta: { isPersisted: !input.search },
-  });
+  return { ...getPagedQueryOptions(api.invoices.listInvoices, input), meta: { isPersisted: !input.search } };
 }
 
 /** The snapshot holds the unpaid invoices with their details and queries, for reading offline. */

@@ -1,9 +1,9 @@
 import type { InvoiceListInput } from '@bank/contract';
 import { INVOICE_TABS, type InvoiceTab } from '@bank/domain';
-import { partialMatchKey, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
+import { partialMatchKey, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useApi } from '../api';
-import { selectPageItems } from '../pagination';
+import { usePagedQuery } from '../pagination';
 import { usePresentation } from '../presentation';
 import { useIsOnline } from '../session';
 import { listCachedInvoices, searchCachedInvoices } from './cachedInvoices';
@@ -33,9 +33,8 @@ export function useInvoiceList({ tab, searchText, sortBy, sortDirection }: Invoi
 
   const filter = search ? { search } : { tab };
   const filterQueryKey = api.invoices.listInvoices.key({ input: filter });
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     ...getInvoiceListOptions(api, { ...filter, sortBy, sortDirection }),
-    select: selectPageItems,
     // The rows stay while a search or another sort order loads, but never under another tab.
     placeholderData: (previousData, previousQuery) =>
       isOnline && (search || partialMatchKey(previousQuery?.queryKey ?? [], filterQueryKey)) ? previousData : undefined,

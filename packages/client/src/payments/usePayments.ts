@@ -1,21 +1,15 @@
 import type { PaymentFilter } from '@bank/contract';
-import { skipToken, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { useApi } from '../api';
 import { useResultToasts } from '../forms';
 import { useTranslation } from '../i18n';
-import { cursorOptions, selectPageItems } from '../pagination';
+import { getPagedQueryOptions, usePagedQuery } from '../pagination';
 import { useWriteBlock } from '../session';
 import { useClearOrderForm } from './useOrderFields';
 
 /** `data` is the list of all loaded payments. */
 export function usePaymentList(filter: PaymentFilter) {
-  return useInfiniteQuery(
-    useApi().payments.listPayments.infiniteOptions({
-      input: (cursor: string | undefined) => ({ filter, cursor }),
-      ...cursorOptions,
-      select: selectPageItems,
-    }),
-  );
+  return usePagedQuery(getPagedQueryOptions(useApi().payments.listPayments, { filter }));
 }
 
 export function usePayment(paymentId: string | undefined) {
