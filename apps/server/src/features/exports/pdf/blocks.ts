@@ -1,5 +1,5 @@
-import type { Box, PdfWriter, StyledText } from './pdfWriter';
-import { COLORS, PAGE, SECTION_GAP, STYLES, type TextStyle } from './theme';
+import type { Box, PdfWriter } from './pdfWriter';
+import { COLORS, PAGE, SECTION_GAP, STYLES, type StyledText, type TextStyle } from './theme';
 
 const COLUMN_GAP = 16;
 const PANEL_PADDING = 16;

@@ -1,8 +1,7 @@
 import { formatIban, type Destination } from '@bank/domain';
 import type { Business } from '../../businesses/directory';
 import { createText } from './blocks';
-import type { StyledText } from './pdfWriter';
-import { STYLES } from './theme';
+import { STYLES, type StyledText } from './theme';
 
 export function describeParty(label: string, name: string, details: readonly (string | null)[]): StyledText[] {
   return [

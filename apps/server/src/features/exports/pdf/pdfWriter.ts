@@ -1,19 +1,12 @@
-import PDFDocument from 'pdfkit';
 import type { ExportLocale } from '../exportLocale';
-import { COLORS, PAGE, resolveFontPath, STYLES, type TextStyle } from './theme';
+import { TextDocument } from './textDocument';
+import { COLORS, PAGE, STYLES, type StyledText } from './theme';
 import { wrapText } from './wrapText';
 
 /** A longer document is streamed, so its earlier pages cannot state the page count. */
 const MAX_BUFFERED_PAGES = 100;
 const PANEL_RADIUS = 12;
 const PAGE_NUMBER_WIDTH = 90;
-// The default OpenType features make shaping ten times slower, and "calt" would print the SKU "5x80" as "5×80".
-const DISABLED_FEATURES = { calt: false, locl: false, frac: false, numr: false, dnom: false };
-
-export interface StyledText {
-  text: string;
-  style: TextStyle;
-}
 
 export interface Box {
   left: number;
@@ -26,38 +19,33 @@ export interface Box {
 export class PdfWriter {
   /** The vertical position of the next block. */
   top = PAGE.top;
-  private readonly document: PDFKit.PDFDocument;
-  private readonly characterWidths = new Map<string, number>();
+  private readonly document: TextDocument;
 
   constructor(
     private readonly locale: ExportLocale,
     title: string,
     private readonly footer = title,
   ) {
-    this.document = new PDFDocument({
+    this.document = new TextDocument({
       size: 'A4',
       margin: 0,
       lang: locale.language,
       info: { Title: title },
       bufferPages: true,
-      // The cache keeps the layout of every distinct word, which is unbounded in a statement.
-      fontLayoutCache: false,
     });
-    for (const { weight } of [STYLES.body, STYLES.strong]) this.document.registerFont(weight, resolveFontPath(weight));
   }
 
-  /** Returns one item per line. Widths are summed per character, because shaping is the slowest step. */
+  /** Returns one item per line. */
   wrapTexts(texts: readonly StyledText[], { width, isFigure }: Box): StyledText[] {
-    return texts.flatMap(({ text, style }) =>
-      wrapText(text, width, (character) => this.measureCharacter(character, style, isFigure)).map((line) => ({
-        text: line,
-        style,
-      })),
-    );
+    return texts.flatMap(({ text, style }) => {
+      const options = this.document.selectStyle({ text, style }, isFigure);
+      const lines = wrapText(text, width, (part) => this.document.widthOfString(part, options));
+      return lines.map((line) => ({ text: line, style }));
+    });
   }
 
   drawLine({ text, style }: StyledText, { left, width, isFigure }: Box, top = this.top): void {
-    const options = this.selectStyle({ text, style }, isFigure);
+    const options = this.document.selectStyle({ text, style }, isFigure);
     const start = isFigure ? left + width - this.document.widthOfString(text, options) : left;
     this.document.fillColor(style.color).text(text, start, top, options);
   }
@@ -113,29 +101,5 @@ export class PdfWriter {
       const text = this.locale.texts.formatPage(index + 1, pageCount);
       this.drawLine({ text, style }, { ...PAGE, isFigure: true }, PAGE.footerTop);
     }
-  }
-
-  private selectStyle({ text, style: { weight, size } }: StyledText, isFigure = false): PDFKit.Mixins.TextOptions {
-    this.document.font(weight).fontSize(size);
-    const hasMarks = /\p{M}/u.test(text);
-    const features = {
-      ...DISABLED_FEATURES,
-      tnum: isFigure && /\d/.test(text),
-      kern: size > STYLES.body.size,
-      ccmp: hasMarks,
-      mark: hasMarks,
-      mkmk: hasMarks,
-    };
-    // pdfkit passes `features` to fontkit, whose documented object form is missing from @types/pdfkit.
-    return { lineBreak: false, features: features as unknown as PDFKit.Mixins.OpenTypeFeatures[] };
-  }
-
-  private measureCharacter(character: string, style: TextStyle, isFigure = false): number {
-    const key = `${style.weight} ${style.size} ${String(isFigure)} ${character}`;
-    const width =
-      this.characterWidths.get(key) ??
-      this.document.widthOfString(character, this.selectStyle({ text: character, style }, isFigure));
-    this.characterWidths.set(key, width);
-    return width;
   }
 }

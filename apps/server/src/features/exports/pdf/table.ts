@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Box, PdfWriter, StyledText } from './pdfWriter';
-import { COLORS, PAGE, SECTION_GAP, STYLES } from './theme';
+import type { Box, PdfWriter } from './pdfWriter';
+import { COLORS, PAGE, SECTION_GAP, STYLES, type StyledText } from './theme';
 
 const COLUMN_GAP = 10;
 const ROW_PADDING = 5;

@@ -1,5 +1,3 @@
-import { createRequire } from 'node:module';
-
 // Lengths are in points. The page is A4.
 export const PAGE = { left: 48, width: 499, top: 52, bottom: 778, footerTop: 798 };
 export const SECTION_GAP = 20;
@@ -14,14 +12,14 @@ export const COLORS = {
 };
 
 export interface TextStyle {
-  weight: '400Regular' | '600SemiBold';
+  weight: 'regular' | 'semibold';
   size: number;
   lineHeight: number;
   color: string;
 }
 
-const body: TextStyle = { weight: '400Regular', size: 9, lineHeight: 13, color: COLORS.text };
-const strong: TextStyle = { ...body, weight: '600SemiBold' };
+const body: TextStyle = { weight: 'regular', size: 9, lineHeight: 13, color: COLORS.text };
+const strong: TextStyle = { ...body, weight: 'semibold' };
 
 export const STYLES = {
   body,
@@ -34,6 +32,7 @@ export const STYLES = {
   title: { ...strong, size: 24, lineHeight: 32 },
 } satisfies Record<string, TextStyle>;
 
-export function resolveFontPath(weight: TextStyle['weight']): string {
-  return createRequire(import.meta.url).resolve(`@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`);
+export interface StyledText {
+  text: string;
+  style: TextStyle;
 }

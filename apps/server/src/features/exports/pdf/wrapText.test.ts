@@ -8,5 +8,5 @@ test.each([
   ['abcdefghijklmnopqr s', ['abcdefgh', 'ijklmnop', 'qr s']],
   ['due 1\u202f000\u00a0€', ['due', '1\u202f000\u00a0€']],
 ])('wraps %j at 8 characters', (text, expectedLines) => {
-  expect(wrapText(text, 8, () => 1)).toEqual(expectedLines);
+  expect(wrapText(text, 8, ({ length }) => length)).toEqual(expectedLines);
 });

@@ -2,9 +2,7 @@
 const WORD_PATTERN = /[^ ]+ */g;
 
 /** Breaks `text` into lines of at most `maxWidth`, between words where possible. */
-export function wrapText(text: string, maxWidth: number, measureCharacter: (character: string) => number): string[] {
-  const measureText = (part: string) =>
-    Array.from(part).reduce((width, character) => width + measureCharacter(character), 0);
+export function wrapText(text: string, maxWidth: number, measureText: (text: string) => number): string[] {
   const lines: string[] = [];
   for (const paragraph of text.normalize().split(/[\r\n]+/)) {
     let line = '';
