@@ -80,6 +80,7 @@ describe('discount terms', () => {
 
   test.each([
     ['days', buildPeriod(10, 'DAY') + PERCENT, { until: '2027-01-14' }],
+    ['the unit DAYS', buildPeriod(10, 'DAYS') + PERCENT, { until: '2027-01-14' }],
     ['weeks', buildPeriod(2, 'WEE') + PERCENT, { until: '2027-01-18' }],
     [
       'months from a basis date',

@@ -2,7 +2,7 @@ import { toCalendarDate, toIsoDate } from '@bank/domain';
 import { FormatError } from '../../../errors/formatError';
 import { findElement, findElements, findTexts } from '../../../xml/findElements';
 import type { XmlElement } from '../../../xml/parseXml';
-import { assertTextLength, createFieldError, readDate, readDecimal } from './fields';
+import { assertTextLength, createElementError, readDate, readDecimal } from './fields';
 import type { DiscountTerm, InvoiceDocument } from './invoiceDocument';
 import { parseSkontoEntries } from './skontoEntries';
 
@@ -15,10 +15,12 @@ export function readCiiDate(parent: XmlElement, path: string): string | null {
 
 function readPeriod(period: XmlElement, startDate: string): Pick<DiscountTerm, 'days' | 'untilDate'> {
   if (!/^\+?\d{1,4}(\.0*)?$/.test(period.text))
-    throw createFieldError(period, period.name, 'an integer from 0 to 9999');
+    throw createElementError(period, period.name, 'an integer from 0 to 9999');
   const unitCount = Number(period.text);
   const { unitCode = 'DAY' } = period.attributes;
   switch (unitCode) {
+    // "DAYS" is not a UN/ECE code, but users of the Mustang library write it.
+    case 'DAYS':
     case 'DAY':
       return { days: unitCount, untilDate: null };
     case 'WEE':
@@ -26,7 +28,7 @@ function readPeriod(period: XmlElement, startDate: string): Pick<DiscountTerm, '
     case 'MON':
       return { days: null, untilDate: toIsoDate(toCalendarDate(startDate).plus({ months: unitCount })) };
     default:
-      throw createFieldError(period, `${period.name}/@unitCode`, 'DAY, WEE or MON', unitCode);
+      throw createElementError(period, `${period.name}/@unitCode`, 'DAY, WEE or MON', unitCode);
   }
 }
 

@@ -11,7 +11,7 @@ const MAX_TEXT_LENGTH = 20_000;
 
 type FieldReader<Value> = (parent: XmlElement, path: string) => Value | null | undefined;
 
-export function createFieldError(element: XmlElement, path: string, expected: string, value = element.text) {
+export function createElementError(element: XmlElement, path: string, expected: string, value = element.text) {
   return new FormatError(
     `${path} at line ${element.lineNumber}: expected ${expected} but received ${quoteValue(value)}`,
   );
@@ -21,13 +21,13 @@ export function createFieldError(element: XmlElement, path: string, expected: st
 function selectSingleElement(elements: XmlElement[], path: string): XmlElement | undefined {
   const [first, ...others] = elements.filter(({ text }) => text !== '');
   const conflict = others.find(({ text }) => text !== first?.text);
-  if (first && conflict) throw createFieldError(conflict, path, `no value other than ${quoteValue(first.text)}`);
+  if (first && conflict) throw createElementError(conflict, path, `no value other than ${quoteValue(first.text)}`);
   return first;
 }
 
 function parseDecimal(element: XmlElement | undefined, path: string): string | null {
   if (!element) return null;
-  if (!DECIMAL_PATTERN.test(element.text)) throw createFieldError(element, path, 'a decimal such as 1234.56');
+  if (!DECIMAL_PATTERN.test(element.text)) throw createElementError(element, path, 'a decimal such as 1234.56');
   return element.text.replace('+', '');
 }
 
@@ -61,14 +61,14 @@ export function readDate(parent: XmlElement, path: string): string | null {
   const element = findElements(parent, path).find(({ text }) => text !== '');
   if (!element) return null;
   const date = element.text.replace(DATE_PATTERN, '$1-$2-$3');
-  if (!isIsoDate(date)) throw createFieldError(element, path, 'a date as YYYY-MM-DD or YYYYMMDD');
+  if (!isIsoDate(date)) throw createElementError(element, path, 'a date as YYYY-MM-DD or YYYYMMDD');
   return date;
 }
 
 export function readBoolean(parent: XmlElement, path: string): boolean | null {
   const element = findElement(parent, path);
   if (!element) return null;
-  if (!/^(true|false|1|0)$/i.test(element.text)) throw createFieldError(element, path, 'true or false');
+  if (!/^(true|false|1|0)$/i.test(element.text)) throw createElementError(element, path, 'true or false');
   return /^(true|1)$/i.test(element.text);
 }
 
@@ -94,7 +94,7 @@ export function readTotals(totals: XmlElement, currency: string, paths: Record<T
     const amounts = findAmounts(parent, path, currency);
     const element = findElement(parent, path);
     if (element && amounts.length === 0) {
-      throw createFieldError(element, `${path}/@currencyID`, quoteValue(currency), element.attributes.currencyID);
+      throw createElementError(element, `${path}/@currencyID`, quoteValue(currency), element.attributes.currencyID);
     }
     return parseDecimal(selectSingleElement(amounts, path), path);
   }
