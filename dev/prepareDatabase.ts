@@ -1,6 +1,5 @@
-import { createConnectionError } from '@bank/server/database/assertMigrated';
+import { createConnectionError, describeDatabaseUrl } from '@bank/server/database/databaseUrl';
 import { migrateDatabase } from '@bank/server/database/migrate';
-import { describeDatabaseUrl } from '@bank/server/errors/describeError';
 import pg from 'pg';
 import { createPostgresDatabase } from './localDatabase';
 

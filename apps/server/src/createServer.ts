@@ -58,7 +58,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   let worker: Runner | undefined;
 
   registerConnectionDrain(fastify);
-  registerSecurityHeaders(fastify, config.publicUrl);
+  registerSecurityHeaders(fastify, config);
   await fastify.register(cookie);
   if (config.corsOrigins.length > 0) {
     await fastify.register(cors, {

@@ -4,11 +4,11 @@ import { createBankPaymentProcessor } from './adapters/bank/bankPaymentProcessor
 import { createHttpPayeeVerifier } from './adapters/httpPayeeVerifier';
 import { createTwilioSmsSender } from './adapters/twilioSmsSender';
 import { assertMigrated } from './database/assertMigrated';
-import { readProductionConfig } from './config';
 import { createServer } from './createServer';
 import { describeError } from './errors/describeError';
 import { createMetricsServer } from './http/metrics';
 import { systemClock } from './ports/clock';
+import { readProductionConfig } from './settings/productionConfig';
 
 /** Longer than a request to the bank, so that a running dispatch can record its result. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;

@@ -1,4 +1,5 @@
-import { describeDatabaseUrl, describeError } from '@bank/server/errors/describeError';
+import { describeDatabaseUrl } from '@bank/server/database/databaseUrl';
+import { describeError } from '@bank/server/errors/describeError';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { prepareDatabase } from '../../../dev/prepareDatabase';

@@ -1,4 +1,4 @@
-import { describeDatabaseUrl } from '../errors/describeError';
+import { describeDatabaseUrl } from '../database/databaseUrl';
 import type { Cli } from './cli';
 
 export function addDatabaseCommands({

@@ -28,7 +28,6 @@ export async function* importInvoiceFiles(
     if (fileIndex < filePaths.length - 1 && files.length < MAX_BATCH_FILES && byteCount < MAX_DOCUMENT_BYTES) continue;
     for (const { index, ...result } of await importDocuments(dependencies, scope, files))
       yield { filePath: files[index]?.fileName ?? '', ...result };
-    dependencies.changes.publishChange(scope.businessId);
     files = [];
   }
 }

@@ -1,5 +1,5 @@
-import { readDatabaseUrl } from '../config';
 import { describeError } from '../errors/describeError';
+import { readDatabaseUrl } from '../settings/productionConfig';
 import { addApiKeyCommands } from './apiKeyCommands';
 import { addBusinessCommands } from './businessCommands';
 import { createCli } from './cli';

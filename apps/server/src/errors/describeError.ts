@@ -5,8 +5,3 @@ export function describeError(error: unknown): string {
   if (error instanceof AggregateError && error.message === '') return describeError(error.errors[0]);
   return error.cause === undefined ? error.message : `${error.message}: ${describeError(error.cause)}`;
 }
-
-/** Returns `databaseUrl` without its password and parameters. */
-export function describeDatabaseUrl(databaseUrl: string): string {
-  return databaseUrl.replace(/(?<=:\/\/[^:/]*):.*@/, '@').replace(/\?.*/, '');
-}

@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
+import { isHttps, type ServerConfig } from '../config';
 
 const SELF = ["'self'"];
 const NONE = ["'none'"];
 
-export function registerSecurityHeaders(fastify: FastifyInstance, publicUrl: string): void {
+export function registerSecurityHeaders(fastify: FastifyInstance, config: ServerConfig): void {
   // @fastify/helmet would rebuild this middleware on every request.
   const setHeaders = helmet({
     contentSecurityPolicy: {
@@ -18,7 +19,7 @@ export function registerSecurityHeaders(fastify: FastifyInstance, publicUrl: str
         frameAncestors: NONE,
       },
     },
-    strictTransportSecurity: publicUrl.startsWith('https:'),
+    strictTransportSecurity: isHttps(config),
     xFrameOptions: { action: 'deny' },
     // No supported browser needs these, and every API response would carry them.
     originAgentCluster: false,

@@ -1,7 +1,9 @@
 import type { RecordResult } from '@bank/contract';
 import { parseDecimalAmount, type DecimalAmountErrorCode } from '@bank/domain';
-import * as v from 'valibot';
+import type * as v from 'valibot';
 import { ApiError } from '../errors/apiError';
+import { quoteValue } from '../errors/formatError';
+import { parseInput } from './parseInput';
 
 export type RecordStatus = Exclude<RecordResult['status'], 'rejected'>;
 
@@ -16,17 +18,11 @@ const amountErrorTexts: Record<DecimalAmountErrorCode, string> = {
 };
 
 export function createFieldError(field: string, value: string, problem: string): ApiError {
-  return new ApiError('BAD_REQUEST', `${field}: "${value}" ${problem}`);
+  return new ApiError('BAD_REQUEST', `${field}: ${quoteValue(value)} ${problem}`);
 }
 
 export function parseRecord<Output>(schema: v.GenericSchema<unknown, Output>, record: unknown): Output {
-  const result = v.safeParse(schema, record, { abortEarly: true });
-  if (result.success) return result.output;
-  const [issue] = result.issues;
-  throw new ApiError(
-    'BAD_REQUEST',
-    `${v.getDotPath(issue) ?? 'record'}: ${issue.input === undefined ? 'is required' : issue.message}`,
-  );
+  return parseInput(schema, record, { inputName: 'record', abortEarly: true });
 }
 
 export function parseMinorUnits(field: string, text: string, currency: string): number {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { DEFAULT_CONFIG, readDatabaseUrl, readProductionConfig } from '../config';
+import { DEFAULT_CONFIG } from '../config';
+import { readDatabaseUrl, readProductionConfig } from './productionConfig';
 
 const requiredSettings = {
   DATABASE_URL: 'postgres://bank:password@database.example/bank',

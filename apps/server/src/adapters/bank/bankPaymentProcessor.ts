@@ -1,7 +1,8 @@
 import type { Clock } from '../../ports/clock';
 import type { PaymentProcessor, ProcessorResult } from '../../ports/paymentProcessor';
+import { toPaymentIdentifier } from '../../xml/iso20022';
 import { sendRequest, type HttpResponse } from '../httpClient';
-import { buildPain001, toPaymentIdentifier } from './buildPain001';
+import { buildPain001 } from './buildPain001';
 import { isCallbackAuthentic } from './callbackSignature';
 import { readPain002 } from './readPain002';
 

@@ -10,14 +10,7 @@ import {
 } from '@bank/domain';
 import type { ProcessorPayment } from '../../ports/paymentProcessor';
 import { buildXml, type XmlContent } from '../../xml/buildXml';
-
-const MAX_STREET_LENGTH = 70;
-const MAX_POSTAL_CODE_LENGTH = 16;
-
-/** ISO 20022 identifiers have at most 35 characters, one fewer than a UUID with hyphens. */
-export function toPaymentIdentifier(paymentId: string): string {
-  return paymentId.replaceAll('-', '');
-}
+import { MAX_POSTAL_CODE_LENGTH, MAX_STREET_LENGTH, toPaymentIdentifier } from '../../xml/iso20022';
 
 /** Only the debtor's details can be too long. The signed fields were measured before signing. */
 function toOptionalText(text: string, maxLength: number): string | undefined {

@@ -1,5 +1,4 @@
 import { createTextSchema, idSchema } from '@bank/contract';
-import * as v from 'valibot';
 import { ApiError } from '../../errors/apiError';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Database } from '../../database/schema';
@@ -18,7 +17,7 @@ export async function createApiKey(
   name: string,
   now: Date,
 ): Promise<{ id: string; apiKey: string }> {
-  const details = { kind: owner.kind, ...parseInput(v.object({ name: createTextSchema(1, 100) }), { name }) };
+  const details = { kind: owner.kind, name: parseInput(createTextSchema(1, 100), name, { inputName: 'name' }) };
   const businessId = owner.kind === 'supplier' ? (await getBusiness(database, owner.businessId)).id : null;
   // The prefix lets an operator or a secret scanner recognize a key.
   const apiKey = `${owner.kind}_key_${createToken()}`;
@@ -52,7 +51,7 @@ export function listApiKeys(database: Database) {
 }
 
 export async function revokeApiKey(database: Database, apiKeyId: string, now: Date): Promise<void> {
-  parseInput(v.object({ apiKeyId: idSchema }), { apiKeyId });
+  parseInput(idSchema, apiKeyId, { inputName: 'apiKeyId' });
   await runInTransaction(database, async (transaction) => {
     const { businessId } = await transaction
       .updateTable('apiKeys')

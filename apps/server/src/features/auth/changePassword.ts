@@ -1,5 +1,6 @@
 import { ApiError } from '../../errors/apiError';
 import type { Transaction } from '../../database/schema';
+import { runInTransaction } from '../../database/transaction';
 import type { CoreDependencies } from '../../dependencies';
 import type { Session } from '../../scope';
 import { revokeOtherDevices } from './devices';
@@ -36,7 +37,7 @@ export async function changePassword(
     verifyPassword(user.passwordHash, currentPassword),
   );
   const passwordHash = await hashPassword(newPassword);
-  await database.transaction().execute(async (transaction) => {
+  await runInTransaction(database, async (transaction) => {
     const lockedUser = await lockUser(transaction, user.businessId, user.id);
     if (lockedUser.passwordHash !== user.passwordHash)
       throw new ApiError('INVALID_CREDENTIALS', 'currentPassword was changed by a concurrent request');

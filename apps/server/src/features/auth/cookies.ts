@@ -2,11 +2,7 @@ import { CSRF_HEADER } from '@bank/contract';
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../errors/apiError';
-import type { ServerConfig } from '../../config';
-
-function isHttps({ publicUrl }: ServerConfig): boolean {
-  return /^https:/i.test(publicUrl);
-}
+import { isHttps, type ServerConfig } from '../../config';
 
 /** The __Host- prefix stops a sibling subdomain from setting the cookie. Browsers accept it over HTTPS only. */
 export function getSessionCookieName(config: ServerConfig): string {

@@ -1,5 +1,4 @@
 import { idSchema } from '@bank/contract';
-import * as v from 'valibot';
 import { createNotFoundError } from '../../errors/apiError';
 import type { Database, Transaction } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
@@ -80,7 +79,7 @@ async function revokeMatchingDevices(
 
 /** Unlinks a device and ends its sessions. */
 export async function revokeDevice(database: Database, actor: Actor, userId: string, deviceId: string): Promise<void> {
-  parseInput(v.object({ deviceId: idSchema }), { deviceId });
+  parseInput(idSchema, deviceId, { inputName: 'deviceId' });
   const revokedCount = await runInTransaction(database, (transaction) =>
     revokeMatchingDevices(transaction, actor, userId, '=', deviceId),
   );

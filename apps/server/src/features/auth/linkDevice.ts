@@ -1,20 +1,21 @@
 import type { DeviceCredential, SignedIn } from '@bank/contract';
 import { ApiError } from '../../errors/apiError';
 import type { Transaction } from '../../database/schema';
+import { runInTransaction } from '../../database/transaction';
 import type { Dependencies } from '../../dependencies';
 import { notifyUsers } from '../notifications/notifyUsers';
+import { replacePassword } from './changePassword';
 import { completeSignIn } from './completeSignIn';
 import type { AuthInput } from './inputs';
 import { createToken, hashSecret } from './secrets';
 import { createActor, recordSecurityEvent } from './securityEvents';
-import { consumeSmsChallenge, verifySmsCode } from './smsChallenges';
+import { consumeSmsChallenge, verifySmsCode, type ChallengeRecord } from './smsChallenges';
 import type { UserRecord } from './userRecords';
 import { parseDeviceKey } from './verifySignature';
 
 export type DeviceLinked = SignedIn & { device: DeviceCredential };
 
-/** Links a phone for a `user` whose SMS code is consumed in `transaction`, and signs in on it. */
-export async function registerDevice(
+async function registerDevice(
   transaction: Transaction,
   user: UserRecord,
   { publicKey, deviceName, isRooted }: AuthInput<'linkDevice'>,
@@ -42,17 +43,28 @@ export async function registerDevice(
   return { ...signedIn, device: { deviceId, deviceSecret } };
 }
 
+/** Consumes a verified `challenge` and links the phone. A `passwordHash` first replaces the password and every device. */
+export async function completeChallenge(
+  { database, clock, changes }: Dependencies,
+  challenge: ChallengeRecord,
+  { passwordHash, ...device }: AuthInput<'linkDevice'> & { passwordHash: string | null },
+  address: string,
+): Promise<DeviceLinked> {
+  const now = clock.getNow();
+  const result = await runInTransaction(database, async (transaction) => {
+    const user = await consumeSmsChallenge(transaction, challenge);
+    if (passwordHash !== null) await replacePassword(transaction, user, { passwordHash, retainedDeviceId: null }, now);
+    return registerDevice(transaction, user, device, address, now);
+  });
+  changes.publishChange(challenge.businessId);
+  return result;
+}
+
 export async function linkDevice(
   dependencies: Dependencies,
   input: AuthInput<'linkDevice'>,
   address: string,
 ): Promise<DeviceLinked> {
-  const { database, clock, changes } = dependencies;
   const challenge = await verifySmsCode(dependencies, input, 'link_device', address);
-  const result = await database.transaction().execute(async (transaction) => {
-    const user = await consumeSmsChallenge(transaction, challenge);
-    return registerDevice(transaction, user, input, address, clock.getNow());
-  });
-  changes.publishChange(challenge.businessId);
-  return result;
+  return completeChallenge(dependencies, challenge, { ...input, passwordHash: null }, address);
 }

@@ -5,21 +5,20 @@ import { runInTransaction } from '../../database/transaction';
 import type { Dependencies } from '../../dependencies';
 import type { BusinessScope } from '../../scope';
 import { setInitialLanguage } from '../preferences/preferences';
-import { replacePassword } from './changePassword';
 import type { AuthInput } from './inputs';
-import { registerDevice, type DeviceLinked } from './linkDevice';
-import { checkCredential } from './lockout';
+import { completeChallenge, type DeviceLinked } from './linkDevice';
+import { checkCredential, resetLockout } from './lockout';
 import { hashPassword, verifyPassword } from './passwords';
 import { createRandomCode, normalizeNumericCode } from './secrets';
 import { recordSecurityEvent } from './securityEvents';
-import { consumeSmsChallenge, deleteSmsChallenge, startSmsChallenge, verifySmsCode } from './smsChallenges';
+import { deleteSmsChallenge, startSmsChallenge, verifySmsCode } from './smsChallenges';
 import { addSeconds, SECONDS_PER_DAY } from './time';
 import { findActiveUser, lockUser } from './userRecords';
 
 const SETUP_CODE_LENGTH = 12;
 const SETUP_CODE_LIFETIME_SECONDS = 3 * SECONDS_PER_DAY;
 
-/** Replaces any earlier code. The present password and devices remain valid until the code is used. */
+/** Replaces any earlier code and ends a lockout. The present password and devices remain valid until the code is used. */
 export async function issuePasswordSetupCode(
   database: Database,
   scope: BusinessScope,
@@ -37,6 +36,7 @@ export async function issuePasswordSetupCode(
       .onConflict((conflict) => conflict.column('userId').doUpdateSet({ codeHash, expiresAt }))
       .execute();
     await deleteSmsChallenge(transaction, user);
+    await resetLockout(transaction, user.username);
     await recordSecurityEvent(transaction, scope, userId, 'user.setup_code_issued', { expiresAt });
   });
   return { setupCode: code.replace(/\d{4}(?=\d)/g, '$&-'), expiresAt };
@@ -76,15 +76,7 @@ export async function completePasswordSetup(
   input: AuthInput<'completePasswordSetup'>,
   address: string,
 ): Promise<DeviceLinked> {
-  const { database, clock, changes } = dependencies;
   const challenge = await verifySmsCode(dependencies, input, 'set_password', address);
   const passwordHash = await hashPassword(input.newPassword);
-  const now = clock.getNow();
-  const result = await database.transaction().execute(async (transaction) => {
-    const user = await consumeSmsChallenge(transaction, challenge);
-    await replacePassword(transaction, user, { passwordHash, retainedDeviceId: null }, now);
-    return registerDevice(transaction, user, input, address, now);
-  });
-  changes.publishChange(challenge.businessId);
-  return result;
+  return completeChallenge(dependencies, challenge, { ...input, passwordHash }, address);
 }

@@ -1,6 +1,7 @@
 import type { Tokens } from '@bank/contract';
 import { ApiError } from '../../errors/apiError';
 import type { Transaction } from '../../database/schema';
+import { runInTransaction } from '../../database/transaction';
 import type { CoreDependencies } from '../../dependencies';
 import type { AuthInput } from './inputs';
 import { computeHmac, createToken, hashSecret } from './secrets';
@@ -56,9 +57,7 @@ export async function refreshTokens(
   { database, clock }: CoreDependencies,
   input: AuthInput<'refreshTokens'>,
 ): Promise<Tokens> {
-  const tokens = await database
-    .transaction()
-    .execute((transaction) => rotateTokens(transaction, input, clock.getNow()));
+  const tokens = await runInTransaction(database, (transaction) => rotateTokens(transaction, input, clock.getNow()));
   if (!tokens) throw new ApiError('SESSION_REVOKED', 'refreshToken was already used with another refreshRequestId');
   return tokens;
 }

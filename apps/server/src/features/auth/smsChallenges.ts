@@ -4,6 +4,7 @@ import { SMS_CODE_LENGTH, SMS_CODE_LIFETIME_SECONDS, SMS_RETRY_SECONDS } from '@
 import type { Selectable } from 'kysely';
 import { ApiError } from '../../errors/apiError';
 import type { Database, Schema, Transaction } from '../../database/schema';
+import { runInTransaction } from '../../database/transaction';
 import type { Dependencies } from '../../dependencies';
 import { buildCodeText } from '../notifications/smsTexts';
 import { getPreferences } from '../preferences/preferences';
@@ -17,7 +18,7 @@ import { getUserRecord, lockUser, maskPhone, type UserRecord } from './userRecor
 /** After this time, a new code requires the first factor again. */
 const RESEND_PERIOD_SECONDS = 15 * 60;
 
-type ChallengeRecord = Selectable<Schema['smsChallenges']>;
+export type ChallengeRecord = Selectable<Schema['smsChallenges']>;
 type Purpose = ChallengeRecord['purpose'];
 
 function createExpiredError(): ApiError {
@@ -93,17 +94,15 @@ export async function startSmsChallenge(
   purpose: Purpose,
 ): Promise<SmsChallenge> {
   const now = dependencies.clock.getNow();
-  const issuedCode = await dependencies.database
-    .transaction()
-    .execute((transaction) =>
-      issueCode(transaction, user, { challengeId: createToken(), purpose, createdAt: now }, now),
-    );
+  const issuedCode = await runInTransaction(dependencies.database, (transaction) =>
+    issueCode(transaction, user, { challengeId: createToken(), purpose, createdAt: now }, now),
+  );
   return sendCode(dependencies, issuedCode);
 }
 
 export async function resendSmsCode(dependencies: Dependencies, challengeId: string): Promise<SmsChallenge> {
   const now = dependencies.clock.getNow();
-  const issuedCode = await dependencies.database.transaction().execute(async (transaction) => {
+  const issuedCode = await runInTransaction(dependencies.database, async (transaction) => {
     const user = await lockChallengeUser(transaction, await getChallenge(transaction, challengeId));
     // The second read sees a concurrent resend that held the lock first.
     const { purpose, createdAt, sentAt } = await getChallenge(transaction, challengeId);

@@ -1,14 +1,12 @@
-import { createMoney, type Money } from '@bank/domain';
+import { BASE_CURRENCY, createMoney, type Money } from '@bank/domain';
 import type { Selectable } from 'kysely';
 import { createNotFoundError } from '../../errors/apiError';
 import type { Database, Schema, Transaction } from '../../database/schema';
 
-export const APPROVAL_LIMIT_CURRENCY = 'EUR';
-
 export type UserRecord = Selectable<Schema['users']>;
 
 export function toApprovalLimit(minorUnits: number): Money {
-  return createMoney(minorUnits, APPROVAL_LIMIT_CURRENCY);
+  return createMoney(minorUnits, BASE_CURRENCY);
 }
 
 export function maskPhone(phone: string): string {

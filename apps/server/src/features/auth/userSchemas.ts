@@ -1,8 +1,7 @@
 import { createTextSchema, moneyInputSchema, newPasswordSchema, usernameSchema } from '@bank/contract';
-import { USER_ROLES } from '@bank/domain';
+import { BASE_CURRENCY, USER_ROLES } from '@bank/domain';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import * as v from 'valibot';
-import { APPROVAL_LIMIT_CURRENCY } from './userRecords';
 
 /** Returns E.164, or "" for an invalid number. A number without a country code is read as one of `country`. */
 function normalizePhone(text: string, country: string): string {
@@ -33,7 +32,7 @@ export function createUserSchemas(country: string) {
       v.transform((roles) => USER_ROLES.filter((role) => roles.includes(role))),
     ),
     approvalLimit: v.pipe(
-      v.object({ ...moneyInputSchema.entries, currency: v.literal(APPROVAL_LIMIT_CURRENCY) }),
+      v.object({ ...moneyInputSchema.entries, currency: v.literal(BASE_CURRENCY) }),
       v.transform(({ minorUnits }) => minorUnits),
     ),
   };

@@ -1,15 +1,16 @@
 import { createTextSchema } from '@bank/contract';
-import { isCountryCode, isTimeZone } from '@bank/domain';
+import { isCountryCode, isTimeZone, MAX_NAME_LENGTH, MAX_TOWN_LENGTH } from '@bank/domain';
 import * as v from 'valibot';
 import type { Database } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
 import { parseInput } from '../../input/parseInput';
+import { MAX_POSTAL_CODE_LENGTH, MAX_STREET_LENGTH } from '../../xml/iso20022';
 import { recordAuditEvents } from '../audit/auditEvents';
 import type { Business } from './directory';
 
 // The lengths are those of a debtor's name and structured address in pain.001.
 const businessSchema = v.object({
-  name: createTextSchema(1, 70),
+  name: createTextSchema(1, MAX_NAME_LENGTH),
   timeZone: v.pipe(
     v.string(),
     v.trim(),
@@ -19,9 +20,9 @@ const businessSchema = v.object({
       ({ received }) => `Invalid time zone: Expected an IANA name such as Europe/Berlin but received ${received}`,
     ),
   ),
-  street: createTextSchema(1, 70),
-  postalCode: createTextSchema(1, 16),
-  town: createTextSchema(1, 35),
+  street: createTextSchema(1, MAX_STREET_LENGTH),
+  postalCode: createTextSchema(1, MAX_POSTAL_CODE_LENGTH),
+  town: createTextSchema(1, MAX_TOWN_LENGTH),
   country: v.pipe(
     v.string(),
     v.trim(),

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { toDecimalString, type Money } from '@bank/domain';
 import { DateTime } from 'luxon';
 import { streamXml, type XmlContent } from '../../xml/buildXml';
+import { toPaymentIdentifier } from '../../xml/iso20022';
 import type { StatementEntry } from '../ledger/statement';
 import type { Statement } from './statement';
 
@@ -67,7 +68,10 @@ async function* buildEntries(entries: AsyncIterable<StatementEntry>): AsyncGener
         BkTxCd: { Domn: { Cd: domain, Fmly: { Cd: family, SubFmlyCd: subFamily } } },
         NtryDtls: {
           TxDtls: {
-            Refs: { AcctSvcrRef: entry.id, EndToEndId: entry.paymentId?.replaceAll('-', '') },
+            Refs: {
+              AcctSvcrRef: entry.id,
+              EndToEndId: entry.paymentId ? toPaymentIdentifier(entry.paymentId) : undefined,
+            },
             ...amount,
             RltdPties: buildParties(entry),
             RmtInf: referenceParts && { Ustrd: referenceParts },

@@ -2,6 +2,7 @@ import { parseQrPayload } from '@bank/domain';
 import type { Selectable, Updateable } from 'kysely';
 import { ApiError } from '../../errors/apiError';
 import type { Schema, Transaction } from '../../database/schema';
+import { runInTransaction } from '../../database/transaction';
 import type { CoreDependencies } from '../../dependencies';
 import type { Session } from '../../scope';
 import { limitFailures } from '../auth/rateLimits';
@@ -58,26 +59,23 @@ export async function transitionQrCode<Result>(
   if (!payload.ok) throw new ApiError(payload.errorCode, 'code is not a sign-in or approval code');
 
   const { qrCodeId, result } = await limitFailures(database, 'failedScansPerUser', userId, session.now, () =>
-    database
-      .transaction()
-      .execute(async (transaction) => {
-        const record = await lockQrCode(transaction, session, payload.value, expectedStatus);
-        const { changes, result } = await decideTransition(record, transaction);
-        await transaction.updateTable('qrCodes').set(changes).where('id', '=', record.id).execute();
-        const { id: qrCodeId, kind, orderId, browser } = record;
-        await recordSecurityEvent(transaction, session, userId, `qr_code.${changes.status}`, {
-          qrCodeId,
-          kind,
-          orderId,
-          browser,
-        });
-        return { qrCodeId, result };
-      })
-      .catch(async (error: unknown) => {
-        if (error instanceof ApiError)
-          await recordSecurityEvent(database, session, userId, 'qr_code.refused', { reason: error.code });
-        throw error;
-      }),
+    runInTransaction(database, async (transaction) => {
+      const record = await lockQrCode(transaction, session, payload.value, expectedStatus);
+      const { changes, result } = await decideTransition(record, transaction);
+      await transaction.updateTable('qrCodes').set(changes).where('id', '=', record.id).execute();
+      const { id: qrCodeId, kind, orderId, browser } = record;
+      await recordSecurityEvent(transaction, session, userId, `qr_code.${changes.status}`, {
+        qrCodeId,
+        kind,
+        orderId,
+        browser,
+      });
+      return { qrCodeId, result };
+    }).catch(async (error: unknown) => {
+      if (error instanceof ApiError)
+        await recordSecurityEvent(database, session, userId, 'qr_code.refused', { reason: error.code });
+      throw error;
+    }),
   );
   dependencies.changes.publishChange(qrCodeId);
   return result;
