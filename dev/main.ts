@@ -65,6 +65,23 @@ async function startApiServer(databaseUrl: string): Promise<Server> {
   return server;
 }
 
+async function startApiAndDesktop(databaseUrl: string, shouldReset: boolean): Promise<void> {
+  await prepareDatabase(databaseUrl, {
+    shouldReset,
+    runSeed() {
+      console.log('Creating a year of demo data…');
+      return seedDatabase({ databaseUrl, now: systemClock.getNow() });
+    },
+  });
+  apiServer = await startApiServer(databaseUrl);
+  const desktopServer = await createViteServer({
+    root: join(import.meta.dirname, '../apps/web'),
+    logLevel: 'warn',
+    clearScreen: false,
+  });
+  await desktopServer.listen(PORTS.desktop);
+}
+
 function stopServers(exitCode: number, message?: string): void {
   if (isStopping) return;
   isStopping = true;
@@ -78,24 +95,10 @@ async function startServers(): Promise<void> {
   const databaseUrl = getDatabaseUrl(process.env);
   for (const port of Object.values(PORTS)) await assertPortFree(port);
 
-  await prepareDatabase(databaseUrl, {
-    shouldReset: values.reset,
-    runSeed() {
-      console.log('Creating a year of demo data…');
-      return seedDatabase({ databaseUrl, now: systemClock.getNow() });
-    },
-  });
   console.log('Bundling the phone app; the first time takes about a minute…');
   const phoneServer = startPhoneServer(PORTS.phone, { ...process.env, EXPO_PUBLIC_API_URL: API_ADDRESS });
   void phoneServer.exited.then(() => stopServers(1, 'the Expo server exited'));
-  apiServer = await startApiServer(databaseUrl);
-  const desktopServer = await createViteServer({
-    root: join(import.meta.dirname, '../apps/web'),
-    logLevel: 'warn',
-    clearScreen: false,
-  });
-  await desktopServer.listen(PORTS.desktop);
-  await phoneServer.waitUntilReady();
+  await Promise.all([phoneServer.waitUntilReady(), startApiAndDesktop(databaseUrl, values.reset)]);
   console.log(buildInstructions(URLS));
 }
 

@@ -1,8 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
+import { OFFLINE_ENVIRONMENT, resolveExpoCli } from '../scripts/runExpo';
 
 const PROJECT_DIRECTORY = join(import.meta.dirname, 'mobile');
 const POLL_INTERVAL_MS = 250;
@@ -16,10 +16,10 @@ export interface PhoneServer {
 
 /** Starts Expo on loopback for the browser entry in dev/mobile. It ends with this process. */
 export function startPhoneServer(port: number, environment: NodeJS.ProcessEnv): PhoneServer {
-  const cliPath = createRequire(join(PROJECT_DIRECTORY, 'package.json')).resolve('expo/bin/cli');
+  const cliPath = resolveExpoCli(PROJECT_DIRECTORY);
   const child = spawn(process.execPath, [cliPath, 'start', '--localhost', '--port', String(port)], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...environment, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
+    env: { ...environment, ...OFFLINE_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1', BROWSER: 'none' },
     // Its progress output would push the instructions off the screen; errors go to standard error.
     stdio: ['ignore', 'ignore', 'inherit'],
   });

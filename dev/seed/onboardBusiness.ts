@@ -5,7 +5,7 @@ import { createBusiness } from '@bank/server/features/businesses/createBusiness'
 import { saveSupplierAccount } from '@bank/server/features/invoices/supplierAccounts';
 import { createAccount } from '@bank/server/features/ledger/accounts';
 import { createScope } from '@bank/server/scope';
-import { createApiClient, type ApiClient } from '../apiClient';
+import { createBearerClient, type ApiClient } from '../apiClient';
 import { DEMO_PASSWORD, type DemoBusiness } from './demoBusinesses';
 import type { SeedServer } from './seedServer';
 
@@ -25,5 +25,5 @@ export async function onboardBusiness(server: SeedServer, demoBusiness: DemoBusi
     await createUser(database, scope, { ...user, approvalLimit, password: DEMO_PASSWORD });
   }
   const { apiKey } = await createApiKey(database, { kind: 'supplier', businessId: scope.businessId }, 'seed', now);
-  return createApiClient(server.url, apiKey).supplier;
+  return createBearerClient(server.url, apiKey).supplier;
 }

@@ -1,9 +1,11 @@
 import { addBusinessDays, addDays, toCalendarDate } from '@bank/domain';
+import { postBookings } from '@bank/server/features/bankFeed/postBookings';
 import { assertBatchAccepted } from '../apiClient';
+import { approveOrder } from '../signedOrders';
 import { planBookings } from './bookingPlans';
 import { HISTORY_DAYS, type PlannedInvoice } from './invoicePlans';
 import { pickInteger } from './pickValue';
-import { approveOrder, completePayment, submitOrder, type SeedEvent, type SeedFirm } from './seedFirm';
+import { completePayment, submitInvoiceOrder, type SeedEvent, type SeedFirm } from './seedFirm';
 
 // The discount period is 10 days, so each run comes too late for its oldest invoices.
 const RUN_INTERVAL_DAYS = 16;
@@ -15,10 +17,12 @@ function createFeedEvent(firm: SeedFirm, date: string, invoices: PlannedInvoice[
 }
 
 async function payInvoices(firm: SeedFirm, executionDate: string, invoices: PlannedInvoice[]): Promise<void> {
+  const { payer, approver } = firm.phones;
+  await Promise.all([payer.signInAgain(), approver.signInAgain()]);
   for (const currency of new Set(invoices.map(({ record }) => record.currency))) {
     const invoiceNumbers = invoices.flatMap(({ record }) => (record.currency === currency ? [record.number] : []));
-    const orderId = await submitOrder(firm, firm.phones.payer, { invoiceNumbers, executionDate });
-    await approveOrder(firm, orderId);
+    const orderId = await submitInvoiceOrder(firm, payer, { invoiceNumbers, executionDate });
+    await approveOrder(approver, orderId);
     await completePayment(firm, orderId);
   }
 }
@@ -49,7 +53,7 @@ function listDailyEvents(firm: SeedFirm, date: string, ageDays: number): SeedEve
     events.push({
       date,
       time: '07:30',
-      runEvent: () => firm.bank.postBookings({ records: bookings }).then(assertBatchAccepted),
+      runEvent: async () => assertBatchAccepted({ results: await postBookings(firm.server.dependencies, bookings) }),
     });
   if (/-(01|04|07|10)-03$/.test(date)) {
     const quarter = toCalendarDate(date).minus({ months: 1 }).toFormat("'Q'q yyyy", { locale: 'en' });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, createMoney, type Money, type QueryReason } from '@bank/domain';
 import { assertBatchAccepted } from '../apiClient';
+import type { HeadlessPhone } from '../headlessPhone';
 import { priceOrderLines, type OrderLine } from './catalogue';
 import type { PlannedInvoice, ScenarioName } from './invoicePlans';
-import { completePayment, findInvoices, submitOrder, type SeedEvent, type SeedFirm } from './seedFirm';
-import type { SeedPhone } from './seedPhone';
+import { completePayment, findInvoices, submitInvoiceOrder, type SeedEvent, type SeedFirm } from './seedFirm';
 
 /** The queries, credit notes and unfinished payments of the last weeks. */
 export function listScenarioEvents(firm: SeedFirm, invoices: PlannedInvoice[], today: string): SeedEvent[] {
@@ -28,8 +28,8 @@ export function listScenarioEvents(firm: SeedFirm, invoices: PlannedInvoice[], t
     message: string,
   ) {
     const [invoice] = await findInvoices(firm, [getInvoiceNumber(name)]);
-    const { invoiceQueries } = await phones.payer.signIn();
-    await invoiceQueries.createQuery({
+    await phones.payer.signInAgain();
+    await phones.payer.api.invoiceQueries.createQuery({
       invoiceId: invoice?.id ?? '',
       queryId: queryIds[name],
       reason,
@@ -47,8 +47,9 @@ export function listScenarioEvents(firm: SeedFirm, invoices: PlannedInvoice[], t
     assertBatchAccepted(await supplier.importInvoices({ records: [{ documentType: 'credit_note', ...record }] }));
   }
 
-  function submitPayment(phone: SeedPhone, name: ScenarioName, executionDate: string, partAmount?: Money) {
-    return submitOrder(firm, phone, { invoiceNumbers: [getInvoiceNumber(name)], executionDate, partAmount });
+  async function submitPayment(phone: HeadlessPhone, name: ScenarioName, executionDate: string, partAmount?: Money) {
+    await phone.signInAgain();
+    return submitInvoiceOrder(firm, phone, { invoiceNumbers: [getInvoiceNumber(name)], executionDate, partAmount });
   }
 
   addEvent(23, '09:12', () =>

@@ -28,7 +28,10 @@ async function seedBuildingFirm(server: SeedServer, now: Date): Promise<void> {
     await runEvent();
   }
   server.setTime(now);
-  for (const phone of Object.values(firm.phones)) await phone.unlinkDevice();
+  for (const { api, deviceId, signInAgain } of Object.values(firm.phones)) {
+    await signInAgain();
+    await api.auth.revokeDevice({ deviceId });
+  }
 }
 
 async function seedCarpentryFirm(server: SeedServer): Promise<void> {
@@ -41,7 +44,7 @@ async function seedCarpentryFirm(server: SeedServer): Promise<void> {
 }
 
 /**
- * Replays the year before `now` through the HTTP API, into a migrated database. No worker may be
+ * Replays the year before `now` through the server's use cases, into a migrated database. No worker may be
  * running on that database, because it would run the seed's jobs with another clock.
  */
 export async function seedDatabase({ databaseUrl, now }: { databaseUrl: string; now: Date }): Promise<void> {

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { buildPaymentSigningPayload, type InvoiceInstruction, type Money } from '@bank/domain';
-import { createApiKey } from '@bank/server/features/auth/apiKeys';
+import type { Money } from '@bank/domain';
 import type { ProcessorResult } from '@bank/server/ports/paymentProcessor';
-import { createApiClient } from '../apiClient';
-import { BUILDING_FIRM, DEMO_USERS } from './demoBusinesses';
+import { signInOnPhone, type HeadlessPhone } from '../headlessPhone';
+import { submitOrder } from '../signedOrders';
+import { BUILDING_FIRM, DEMO_PASSWORD, DEMO_USERS, type DemoUser } from './demoBusinesses';
 import { onboardBusiness } from './onboardBusiness';
-import { linkSeedPhone, type SeedPhone } from './seedPhone';
 import type { SeedServer } from './seedServer';
 
 export type SeedFirm = Awaited<ReturnType<typeof createSeedFirm>>;
@@ -19,13 +18,15 @@ export interface SeedEvent {
 
 export async function createSeedFirm(server: SeedServer) {
   const supplier = await onboardBusiness(server, BUILDING_FIRM);
-  const { apiKey } = await createApiKey(server.database, { kind: 'bank' }, 'seed', server.getNow());
-  const phones = {
-    both: await linkSeedPhone(server, DEMO_USERS.both),
-    payer: await linkSeedPhone(server, DEMO_USERS.payer),
-    approver: await linkSeedPhone(server, DEMO_USERS.approver),
-  };
-  return { server, supplier, bank: createApiClient(server.url, apiKey).bank, phones };
+  function linkPhone(user: DemoUser): Promise<HeadlessPhone> {
+    return signInOnPhone(server, { ...user, password: DEMO_PASSWORD }, { deviceName: 'Previous phone' });
+  }
+  const [both, payer, approver] = await Promise.all([
+    linkPhone(DEMO_USERS.both),
+    linkPhone(DEMO_USERS.payer),
+    linkPhone(DEMO_USERS.approver),
+  ]);
+  return { server, supplier, accounts: await both.api.accounts.listAccounts(), phones: { both, payer, approver } };
 }
 
 export function findInvoices({ server }: SeedFirm, invoiceNumbers: string[]) {
@@ -37,35 +38,24 @@ export function findInvoices({ server }: SeedFirm, invoiceNumbers: string[]) {
     .execute();
 }
 
-/** Reviews and signs an order from the account in the invoices' currency. Returns the order id. */
-export async function submitOrder(
+/** Submits an order on a signed-in `phone`, from the account in the invoices' currency. Returns the order id. */
+export async function submitInvoiceOrder(
   firm: SeedFirm,
-  phone: SeedPhone,
+  phone: HeadlessPhone,
   order: { invoiceNumbers: string[]; executionDate: string; partAmount?: Money },
 ): Promise<string> {
-  const api = await phone.signIn();
   const invoices = await findInvoices(firm, order.invoiceNumbers);
-  const accounts = await api.accounts.listAccounts();
   const orderId = randomUUID();
-  const instruction: InvoiceInstruction = {
-    kind: 'invoices',
-    sourceAccountId: accounts.find(({ currency }) => currency === invoices[0]?.currency)?.id ?? '',
-    executionDate: order.executionDate,
-    items: invoices.map(({ id }) => ({ invoiceId: id, amount: order.partAmount ?? null })),
-  };
-  const { quote } = await api.payments.reviewOrder({ orderId, instruction });
-  const signature = phone.signPayload(buildPaymentSigningPayload('submit', quote.payments));
-  await api.payments.submitOrder({ orderId, instruction, attemptId: randomUUID(), ...signature });
-  return orderId;
-}
-
-export async function approveOrder({ phones: { approver } }: SeedFirm, orderId: string): Promise<void> {
-  const { approvals } = await approver.signIn();
-  const { quote } = await approvals.getApproval({ orderId });
-  await approvals.approveOrder({
+  await submitOrder(phone, {
     orderId,
-    ...approver.signPayload(buildPaymentSigningPayload('approve', quote.payments)),
+    instruction: {
+      kind: 'invoices',
+      sourceAccountId: firm.accounts.find(({ currency }) => currency === invoices[0]?.currency)?.id ?? '',
+      executionDate: order.executionDate,
+      items: invoices.map(({ id }) => ({ invoiceId: id, amount: order.partAmount ?? null })),
+    },
   });
+  return orderId;
 }
 
 /** Dispatches the payment and reports `result`, by default "executed", as the bank would. */

@@ -1,9 +1,9 @@
 import { DEFAULT_CONFIG } from '@bank/server/config';
 import { createServer } from '@bank/server/createServer';
-import { createWorkerOptions, tasks } from '@bank/server/jobs/worker';
-import { runOnce } from 'graphile-worker';
 import { createFakePaymentProcessor } from '../fakePaymentProcessor';
 import { createFakeSmsSender } from '../fakeSmsSender';
+import { disableSynchronousCommit } from '../localDatabase';
+import { runDueJobs, runPeriodicTasks } from '../manualJobs';
 
 export type SeedServer = Awaited<ReturnType<typeof startSeedServer>>;
 
@@ -13,32 +13,31 @@ export async function startSeedServer(databaseUrl: string, startTime: Date) {
   const smsSender = createFakeSmsSender(() => undefined);
   const paymentProcessor = createFakePaymentProcessor({ getServerUrl: () => url, completionDelayMs: null });
   const server = await createServer({
-    config: { ...DEFAULT_CONFIG, databaseUrl, publicUrl: 'http://127.0.0.1', databasePoolSize: 4, logLevel: 'error' },
+    config: {
+      ...DEFAULT_CONFIG,
+      databaseUrl: disableSynchronousCommit(databaseUrl),
+      publicUrl: 'http://127.0.0.1',
+      databasePoolSize: 4,
+      logLevel: 'error',
+    },
     clock: { getNow: () => now },
     smsSender,
     paymentProcessor,
   });
-  const { dependencies, pool } = server;
   const url: string = await server.fastify.listen({ host: '127.0.0.1', port: 0 });
-
-  function runJobs(): Promise<void> {
-    return runOnce(createWorkerOptions(dependencies, pool));
-  }
 
   return {
     url,
-    database: dependencies.database,
+    dependencies: server.dependencies,
+    database: server.dependencies.database,
     smsSender,
     paymentProcessor,
-    runJobs,
+    runJobs: () => runDueJobs(server),
     getNow: () => now,
     setTime(time: Date): void {
       now = time;
     },
-    async runPeriodicTasks(): Promise<void> {
-      for (const task of tasks) if (task.schedule) await task.runTask(dependencies, {});
-      await runJobs();
-    },
+    runPeriodicTasks: () => runPeriodicTasks(server),
     close: () => server.close(),
   };
 }

@@ -1,7 +1,5 @@
-import { contract, CSRF_HEADER } from '@bank/contract';
-import { createORPCClient } from '@orpc/client';
-import type { ContractRouterClient } from '@orpc/contract';
-import { OpenAPILink } from '@orpc/openapi-client/fetch';
+import { CSRF_HEADER } from '@bank/contract';
+import { createApiClient } from '../../dev/apiClient';
 
 const FIREFOX_USER_AGENT = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:140.0) Gecko/20100101 Firefox/140.0';
 
@@ -23,8 +21,7 @@ export function createBrowser(server) {
     return response;
   }
 
-  const link = new OpenAPILink(contract, { url: server.url, headers: getHeaders, fetch: fetchWithCookies });
-  const api: ContractRouterClient<typeof contract> = createORPCClient(link);
+  const api = createApiClient(server.url, { headers: getHeaders, fetch: fetchWithCookies });
   return { api, setCookies, getHeaders };
 }
 

@@ -9,6 +9,8 @@ import { createBearerClient } from '../support/apiClient';
 import { signInOnPhone } from './phone';
 import { createTestBusiness, createTestUser } from './users';
 
+export { createEuros } from './money';
+
 export const SUPPLIER = {
   name: 'Nordbau Baustoffe GmbH',
   iban: 'DE02120300000000202051',
@@ -18,10 +20,6 @@ export const SUPPLIER = {
   town: 'Hamburg',
   country: 'DE',
 };
-
-export function createEuros(minorUnits) {
-  return createMoney(minorUnits, 'EUR');
-}
 
 export function createRandomIban() {
   const bban = `${randomInt(1e7, 1e8)}${String(randomInt(1e10)).padStart(10, '0')}`;

@@ -1,12 +1,11 @@
 import { createFormatter } from '@bank/client/format';
 import { createI18n, importTranslations } from '@bank/client/i18n';
+import { createEuros } from './money';
+
+export { createEuros };
 
 /** A Tuesday. */
 export const TODAY = '2025-11-11';
-
-export function createEuros(minorUnits) {
-  return { minorUnits, currency: 'EUR' };
-}
 
 export async function createPresentation(language = 'en') {
   const t = await createI18n(importTranslations).changeLanguage(language);

@@ -1,5 +1,6 @@
 import { addDays } from '@bank/domain';
 import { findInvoiceRows } from '@bank/server/features/invoices/invoiceRows';
+import { assertBatchAccepted } from '../../dev/apiClient';
 
 let invoiceCount = 0;
 
@@ -28,9 +29,7 @@ export function buildDiscountTerms(firm, percent = '2', dayCount = 1) {
 /** Sends one record per entry of `overridesList` through the supplier API, and returns each record with its `id`. */
 export async function issueInvoices(server, firm, overridesList) {
   const records = overridesList.map((overrides) => buildInvoiceRecord(firm.getScope().today, overrides));
-  const { results } = await firm.supplierApi.importInvoices({ records });
-  const rejection = results.find(({ status }) => status === 'rejected');
-  if (rejection) throw new Error(`record ${rejection.index} was rejected: ${rejection.error}`);
+  assertBatchAccepted(await firm.supplierApi.importInvoices({ records }));
   const rows = await findInvoiceRows(
     server.database,
     firm.business.id,

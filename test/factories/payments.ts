@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { buildPaymentSigningPayload } from '@bank/domain';
-import { createEuros } from './firm';
+import { submitOrder } from '../../dev/signedOrders';
+import { createEuros } from './money';
+
+export * from '../../dev/signedOrders';
 
 export function createPayee(phone, overrides = {}) {
   return phone.api.payees.savePayee({
@@ -36,30 +38,6 @@ export function buildTransferOrder(firm, payee, minorUnits, overrides = {}) {
     reference: 'Order 1042',
     ...overrides,
   });
-}
-
-export function signPayments(phone, action, payments) {
-  const signedPayload = buildPaymentSigningPayload(action, payments);
-  return { signedPayload, signature: phone.signPayload(signedPayload) };
-}
-
-/** Reviews and signs `order`, and returns the input of submitOrder. */
-export async function signOrder(phone, order) {
-  const { quote } = await phone.api.payments.reviewOrder(order);
-  return { ...order, attemptId: randomUUID(), ...signPayments(phone, 'submit', quote.payments) };
-}
-
-export async function submitOrder(phone, order) {
-  return phone.api.payments.submitOrder(await signOrder(phone, order));
-}
-
-export async function signApproval(phone, orderId) {
-  const { quote } = await phone.api.approvals.getApproval({ orderId });
-  return { orderId, ...signPayments(phone, 'approve', quote.payments) };
-}
-
-export async function approveOrder(phone, orderId) {
-  return phone.api.approvals.approveOrder(await signApproval(phone, orderId));
 }
 
 /** Submits and dispatches a single payment, and returns its id. */

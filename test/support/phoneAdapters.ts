@@ -1,5 +1,6 @@
-import { generateKeyPairSync, randomBytes, randomUUID, sign } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { ClientError } from '@bank/client/api';
+import { createDeviceKey } from '../../dev/deviceKey';
 
 /** The adapters of one phone, in memory. Passing the same object to a new client simulates a restart. */
 export function createMemoryAdapters(overrides = {}) {
@@ -35,13 +36,12 @@ export function createMemoryAdapters(overrides = {}) {
     },
     deviceKeyStore: {
       async createKey(keyAlias) {
-        const { publicKey, privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
-        privateKeys.set(keyAlias, privateKey);
-        return publicKey.export({ format: 'der', type: 'spki' }).toString('base64');
+        privateKeys.set(keyAlias, createDeviceKey());
+        return privateKeys.get(keyAlias).publicKey;
       },
       async signPayload(keyAlias, payload) {
         if (!privateKeys.has(keyAlias)) throw new ClientError('DEVICE_KEY_MISSING');
-        return sign('sha256', Buffer.from(payload), privateKeys.get(keyAlias)).toString('base64');
+        return privateKeys.get(keyAlias).signPayload(payload);
       },
       deleteKey: async (keyAlias) => void privateKeys.delete(keyAlias),
     },

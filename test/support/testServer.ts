@@ -1,8 +1,8 @@
 import { DEFAULT_CONFIG } from '@bank/server/config';
 import { createServer } from '@bank/server/createServer';
-import { createWorkerOptions, tasks } from '@bank/server/jobs/worker';
-import { runOnce } from 'graphile-worker';
 import { createFakePayeeVerifier } from '../../dev/fakePayeeVerifier';
+import { disableSynchronousCommit } from '../../dev/localDatabase';
+import { runDueJobs, runPeriodicTasks } from '../../dev/manualJobs';
 import { createFakePaymentProcessor } from '../fakePaymentProcessor';
 import { createFakeSmsSender } from '../fakeSmsSender';
 import { createTestApiClient } from './apiClient';
@@ -34,7 +34,7 @@ export async function startTestServer({
   const server = await createServer({
     config: {
       ...DEFAULT_CONFIG,
-      databaseUrl,
+      databaseUrl: disableSynchronousCommit(databaseUrl),
       publicUrl: 'http://127.0.0.1',
       databasePoolSize: 6,
       workerConcurrency: 2,
@@ -59,7 +59,7 @@ export async function startTestServer({
         'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at := now())',
       );
     }
-    await runOnce(createWorkerOptions(dependencies, pool));
+    await runDueJobs(server);
   }
 
   return {
@@ -73,11 +73,7 @@ export async function startTestServer({
     paymentProcessor,
     publicClient: createTestApiClient(url),
     runJobs,
-    /** Runs every periodic task once, then the jobs that they enqueued. */
-    async runPeriodicTasks() {
-      for (const task of tasks) if (task.schedule) await task.runTask(dependencies, {});
-      await runJobs();
-    },
+    runPeriodicTasks: () => runPeriodicTasks(server),
     async close() {
       await server.close();
       await temporaryDatabase?.dropDatabase();

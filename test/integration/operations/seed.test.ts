@@ -1,10 +1,9 @@
 import { addDays, getToday, INVOICE_STATUSES, INVOICE_TABS } from '@bank/domain';
-import { verifyLedger } from '@bank/server/features/ledger/verifyLedger';
-import { verifyPayments } from '@bank/server/features/payments/verifyPayments';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { BUILDING_FIRM, DEMO_PASSWORD, DEMO_USERS } from '../../../dev/seed/demoBusinesses';
 import { EXAMPLE_INVOICE_NUMBER } from '../../../dev/seed/invoicePlans';
 import { signInOnPhone } from '../../factories/phone';
+import { listIntegrityProblems } from '../../support/moneyTestServer';
 import { startSeededServer } from '../../support/seededServer';
 
 let server, api, today;
@@ -21,7 +20,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 test('the books are consistent, with three funded accounts and more than a page of transactions', async () => {
-  expect([...(await verifyLedger(server.database)), ...(await verifyPayments(server.database))]).toEqual([]);
+  expect(await listIntegrityProblems(server.database)).toEqual([]);
   const accounts = await api.accounts.listAccounts();
   expect(accounts.map(({ currency }) => currency)).toEqual(['EUR', 'USD', 'GBP']);
   for (const { available } of accounts) expect(available.minorUnits).toBeGreaterThan(500_000);

@@ -1,0 +1,5 @@
+import { createMoney } from '@bank/domain';
+
+export function createEuros(minorUnits) {
+  return createMoney(minorUnits, 'EUR');
+}
