@@ -1,9 +1,8 @@
+import { SECONDS_PER_DAY } from '@bank/server/features/auth/time';
 import { verifyLedger } from '@bank/server/features/ledger/verifyLedger';
 import { verifyPayments } from '@bank/server/features/payments/verifyPayments';
 import { afterAll, afterEach, expect } from 'vitest';
 import { START_TIME, startTestServer } from './testServer';
-
-const SECONDS_PER_DAY = 86_400;
 
 /** Runs the checks of the verify-ledger command. */
 export async function listIntegrityProblems(database) {
@@ -26,14 +25,4 @@ export async function startMoneyTestServer() {
     },
     listSubmissions: (paymentId) => server.paymentProcessor.submittedPayments.filter(({ id }) => id === paymentId),
   };
-}
-
-/** Counts settled calls by outcome: "fulfilled" or the error code. */
-export async function countOutcomes(calls) {
-  const counts = {};
-  for (const result of await Promise.allSettled(calls)) {
-    const outcome = result.status === 'fulfilled' ? result.status : result.reason.code;
-    counts[outcome] = (counts[outcome] ?? 0) + 1;
-  }
-  return counts;
 }

@@ -9,7 +9,8 @@ import { signInOnPhone } from '../../factories/phone';
 import { createTestBusiness, createTestUser } from '../../factories/users';
 import { createBearerClient } from '../../support/apiClient';
 import { startTestServer } from '../../support/testServer';
-import { buildLinkInput, getOutcome, listSecurityEventTypes, loadOperatorScope, submitPassword } from './support';
+import { getOutcome } from '../../support/outcomes';
+import { buildLinkInput, listSecurityEventTypes, loadOperatorScope, submitPassword } from './support';
 
 let server, database, business, scope, user;
 beforeAll(async () => {

@@ -5,7 +5,7 @@ import { buildTransferOrder, createPayee, submitOrder } from '../../factories/pa
 import { signInOnPhone } from '../../factories/phone';
 import { createSoleUser } from '../../factories/users';
 import { startTestServer } from '../../support/testServer';
-import { getOutcome } from './support';
+import { getOutcome } from '../../support/outcomes';
 
 let server, firm, approverPhone, desktop, order;
 beforeAll(async () => {

@@ -6,7 +6,8 @@ import { signInOnPhone } from '../../factories/phone';
 import { createTestBusiness, createTestUser } from '../../factories/users';
 import { createBearerClient, createTestApiClient } from '../../support/apiClient';
 import { startTestServer } from '../../support/testServer';
-import { countOutcomes, getOutcome, listSecurityEventTypes } from './support';
+import { countConcurrentOutcomes, getOutcome } from '../../support/outcomes';
+import { listSecurityEventTypes } from './support';
 
 let server, httpsServer, business, phone, browser, qrCodeId, code;
 beforeAll(async () => {
@@ -73,8 +74,8 @@ describe('QR sign-in', () => {
   });
 
   test('concurrent scans and confirmations succeed once', async () => {
-    expect(await countOutcomes(4, () => scanCode())).toEqual({ OK: 1, QR_CODE_EXPIRED: 3 });
-    expect(await countOutcomes(4, () => confirmLogin())).toEqual({ OK: 1, QR_CODE_EXPIRED: 3 });
+    expect(await countConcurrentOutcomes(4, () => scanCode())).toEqual({ OK: 1, QR_CODE_EXPIRED: 3 });
+    expect(await countConcurrentOutcomes(4, () => confirmLogin())).toEqual({ OK: 1, QR_CODE_EXPIRED: 3 });
   });
 
   test('a second browser cannot claim a confirmed sign-in', async () => {

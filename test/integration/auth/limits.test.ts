@@ -1,21 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { verifyPassword } from '@bank/server/features/auth/passwords';
+import * as passwords from '@bank/server/features/auth/passwords';
 import { consumeRateLimit } from '@bank/server/features/auth/rateLimits';
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { signInOnPhone } from '../../factories/phone';
 import { createSoleUser } from '../../factories/users';
 import { createTestApiClient } from '../../support/apiClient';
 import { startTestServer } from '../../support/testServer';
-import {
-  advanceToNextHour,
-  buildLinkInput,
-  countOutcomes,
-  getOutcome,
-  listSecurityEventTypes,
-  submitPassword,
-} from './support';
-
-vi.mock('@bank/server/features/auth/passwords', { spy: true });
+import { countConcurrentOutcomes, getOutcome } from '../../support/outcomes';
+import { advanceToNextHour, buildLinkInput, listSecurityEventTypes, submitPassword } from './support';
 
 let server, peerServer, user;
 beforeAll(async () => {
@@ -36,7 +28,9 @@ function selectServer(requestIndex) {
 }
 
 function submitWrongPasswords(attemptCount) {
-  return countOutcomes(attemptCount, (index) => submitPassword(selectServer(index), user, { password: 'wrong' }));
+  return countConcurrentOutcomes(attemptCount, (index) =>
+    submitPassword(selectServer(index), user, { password: 'wrong' }),
+  );
 }
 
 /** Counts `requestCount` requests without sending them. */
@@ -49,7 +43,7 @@ async function fillRateLimit(name, subject, requestCount) {
 
 describe('lockout across two servers', () => {
   test('lockout race: 50 concurrent wrong passwords cause 5 password checks', async () => {
-    vi.mocked(verifyPassword).mockClear();
+    const verifyPassword = vi.spyOn(passwords, 'verifyPassword');
     expect(await submitWrongPasswords(50)).toEqual({ INVALID_CREDENTIALS: 5, SIGN_IN_LOCKED: 45 });
     expect(verifyPassword).toHaveBeenCalledTimes(5);
     const eventTypes = await listSecurityEventTypes(server, user);
@@ -91,7 +85,7 @@ describe('lockout across two servers', () => {
     server.clock.advanceSeconds(3600);
     const input = buildLinkInput(server, user, await submitPassword(server, user));
     const { auth } = server.publicClient;
-    expect(await countOutcomes(3, () => auth.linkDevice({ ...input, smsCode: '0' }))).toEqual({
+    expect(await countConcurrentOutcomes(3, () => auth.linkDevice({ ...input, smsCode: '0' }))).toEqual({
       INVALID_SMS_CODE: 2,
       SIGN_IN_LOCKED: 1,
     });
@@ -107,7 +101,7 @@ describe('lockout across two servers', () => {
   test('a wrong current password counts when changing the password', async () => {
     const { api } = await signInOnPhone(server, user);
     const input = { currentPassword: 'wrong', newPassword: 'another long password' };
-    expect(await countOutcomes(6, () => api.auth.changePassword(input))).toEqual({
+    expect(await countConcurrentOutcomes(6, () => api.auth.changePassword(input))).toEqual({
       INVALID_CREDENTIALS: 5,
       SIGN_IN_LOCKED: 1,
     });
@@ -132,7 +126,7 @@ describe('rate limits across two servers', () => {
 
   test('a device receives 60 nonces a minute', async () => {
     const { deviceId } = await signInOnPhone(server, user);
-    const outcomes = await countOutcomes(62, (index) =>
+    const outcomes = await countConcurrentOutcomes(62, (index) =>
       selectServer(index).publicClient.auth.createNonce({ deviceId }),
     );
     expect(outcomes).toEqual({ OK: 60, TOO_MANY_REQUESTS: 2 });
@@ -140,13 +134,15 @@ describe('rate limits across two servers', () => {
 
   test('an address receives 300 sign-in QR codes a minute', async () => {
     await fillRateLimit('loginCodesPerAddress', '127.0.0.1', 296);
-    const outcomes = await countOutcomes(6, (index) => selectServer(index).publicClient.qrCodes.createLoginCode());
+    const outcomes = await countConcurrentOutcomes(6, (index) =>
+      selectServer(index).publicClient.qrCodes.createLoginCode(),
+    );
     expect(outcomes).toEqual({ OK: 4, TOO_MANY_REQUESTS: 2 });
   });
 
   test('a user has 10 failed scans in 5 minutes, after which a valid code is refused too', async () => {
     const phone = await signInOnPhone(server, user);
-    const outcomes = await countOutcomes(14, (index) =>
+    const outcomes = await countConcurrentOutcomes(14, (index) =>
       createTestApiClient(selectServer(index).url, phone.getHeaders).qrCodes.scanCode({ code: 'ZZZZ-ZZZZ' }),
     );
     expect(outcomes).toEqual({ QR_CODE_UNKNOWN: 10, TOO_MANY_REQUESTS: 4 });

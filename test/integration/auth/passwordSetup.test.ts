@@ -1,10 +1,12 @@
 import { issuePasswordSetupCode } from '@bank/server/features/auth/passwordSetup';
+import { deactivateUser, reactivateUser } from '@bank/server/features/auth/users';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { signInOnDesktop } from '../../factories/desktop';
 import { signInOnPhone } from '../../factories/phone';
 import { createSoleUser } from '../../factories/users';
 import { startTestServer } from '../../support/testServer';
-import { buildLinkInput, countOutcomes, getOutcome, loadOperatorScope, submitPassword } from './support';
+import { countConcurrentOutcomes, getOutcome } from '../../support/outcomes';
+import { buildLinkInput, loadOperatorScope, submitPassword } from './support';
 
 const newPassword = 'a new long password';
 
@@ -65,6 +67,31 @@ test('a new setup code voids the earlier one and its challenge, and expires afte
   expect(await getOutcome(auth.startPasswordSetup(secondInput))).toBe('INVALID_CREDENTIALS');
 });
 
+test('reactivation restores no earlier credential, and its code sets a new password', async () => {
+  const user = await createSoleUser(server);
+  const scope = await loadOperatorScope(server, user);
+  const phone = await signInOnPhone(server, user);
+  const earlierInput = await issueSetupInput(user);
+  const earlierChallenge = await auth.startPasswordSetup(earlierInput);
+  expect(await getOutcome(reactivateUser(server.database, scope, user.id))).toBe('CONFLICT');
+  await deactivateUser(server.database, scope, user.id);
+  const { setupCode } = await reactivateUser(server.database, scope, user.id);
+
+  expect(await getOutcome(phone.api.auth.getProfile())).toBe('SESSION_REVOKED');
+  expect(await getOutcome(phone.signInAgain())).toBe('DEVICE_NOT_LINKED');
+  expect(await getOutcome(submitPassword(server, user))).toBe('INVALID_CREDENTIALS');
+  expect(await getOutcome(completeSetup(user, earlierChallenge))).toBe('SMS_CODE_EXPIRED');
+  expect(await getOutcome(auth.startPasswordSetup(earlierInput))).toBe('INVALID_CREDENTIALS');
+  const challenge = await auth.startPasswordSetup({ username: user.username, setupCode });
+  expect((await completeSetup(user, challenge)).status).toBe('signed_in');
+});
+
+test('a setup code works at once for a user whose wrong passwords locked the sign-in', async () => {
+  const user = await createSoleUser(server);
+  await countConcurrentOutcomes(5, () => submitPassword(server, user, { password: 'wrong' }));
+  expect(await getOutcome(auth.startPasswordSetup(await issueSetupInput(user)))).toBe('OK');
+});
+
 test('a challenge serves only the purpose that it was started for', async () => {
   const user = await createSoleUser(server);
   expect(await getOutcome(completeSetup(user, await submitPassword(server, user)))).toBe('SMS_CODE_EXPIRED');
@@ -74,6 +101,6 @@ test('a challenge serves only the purpose that it was started for', async () => 
 
 test('wrong setup codes lock the sign-in', async () => {
   const input = await issueSetupInput(await createSoleUser(server));
-  const outcomes = await countOutcomes(6, () => auth.startPasswordSetup({ ...input, setupCode: '0000' }));
+  const outcomes = await countConcurrentOutcomes(6, () => auth.startPasswordSetup({ ...input, setupCode: '0000' }));
   expect(outcomes).toEqual({ INVALID_CREDENTIALS: 5, SIGN_IN_LOCKED: 1 });
 });

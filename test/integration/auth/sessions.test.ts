@@ -7,7 +7,8 @@ import { signInOnPhone } from '../../factories/phone';
 import { createSoleUser } from '../../factories/users';
 import { createBearerClient } from '../../support/apiClient';
 import { startTestServer } from '../../support/testServer';
-import { buildLinkInput, countOutcomes, getOutcome, listSecurityEventTypes, submitPassword } from './support';
+import { countConcurrentOutcomes, getOutcome } from '../../support/outcomes';
+import { buildLinkInput, listSecurityEventTypes, submitPassword } from './support';
 
 let server, user, phone;
 beforeAll(async () => {
@@ -45,7 +46,7 @@ describe('token rotation', () => {
   });
 
   test('refresh token race: 10 concurrent uses with different ids issue one successor and revoke the session', async () => {
-    expect(await countOutcomes(10, () => refreshTokens())).toEqual({ OK: 1, SESSION_REVOKED: 9 });
+    expect(await countConcurrentOutcomes(10, () => refreshTokens())).toEqual({ OK: 1, SESSION_REVOKED: 9 });
     expect(await getSessionOutcome()).toBe('SESSION_REVOKED');
   });
 

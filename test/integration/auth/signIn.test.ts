@@ -5,7 +5,8 @@ import { createDeviceKey, signInOnPhone } from '../../factories/phone';
 import { createSoleUser } from '../../factories/users';
 import { createBearerClient } from '../../support/apiClient';
 import { startTestServer } from '../../support/testServer';
-import { buildLinkInput, countOutcomes, getOutcome, listSecurityEventTypes, submitPassword } from './support';
+import { countConcurrentOutcomes, getOutcome } from '../../support/outcomes';
+import { buildLinkInput, listSecurityEventTypes, submitPassword } from './support';
 
 let server, auth, user;
 beforeAll(async () => {
@@ -64,7 +65,7 @@ describe('device linking', () => {
 
   test('a code links one device, also under concurrent requests', async () => {
     const input = await startLinking();
-    expect(await countOutcomes(4, () => auth.linkDevice(input))).toEqual({ OK: 1, SMS_CODE_EXPIRED: 3 });
+    expect(await countConcurrentOutcomes(4, () => auth.linkDevice(input))).toEqual({ OK: 1, SMS_CODE_EXPIRED: 3 });
   });
 
   test('a code expires after 5 minutes and can be resent for 15', async () => {
@@ -87,7 +88,10 @@ describe('device linking', () => {
     });
 
     server.clock.advanceSeconds(60);
-    expect(await countOutcomes(4, () => auth.resendSmsCode(challenge))).toEqual({ OK: 1, TOO_MANY_REQUESTS: 3 });
+    expect(await countConcurrentOutcomes(4, () => auth.resendSmsCode(challenge))).toEqual({
+      OK: 1,
+      TOO_MANY_REQUESTS: 3,
+    });
     expect(await getOutcome(auth.linkDevice(buildLinkInput(server, user, challenge)))).toBe('OK');
   });
 
@@ -136,7 +140,10 @@ describe('sign-in by device key', () => {
 
   test('a nonce signs in once', async () => {
     const input = await signNonce(await signInOnPhone(server, user));
-    expect(await countOutcomes(4, () => auth.signInWithDeviceKey(input))).toEqual({ OK: 1, INVALID_SIGNATURE: 3 });
+    expect(await countConcurrentOutcomes(4, () => auth.signInWithDeviceKey(input))).toEqual({
+      OK: 1,
+      INVALID_SIGNATURE: 3,
+    });
   });
 
   test("refuses another key, another device's nonce and an expired nonce", async () => {

@@ -2,24 +2,6 @@ import { listAuditEvents } from '@bank/server/features/audit/auditEvents';
 import { loadScope } from '@bank/server/features/businesses/directory';
 import { createDeviceKey } from '../../factories/phone';
 
-/** Resolves to the error code of `request`, or to "OK". */
-export function getOutcome(request) {
-  return request.then(
-    () => 'OK',
-    (error) => error.code ?? Promise.reject(error),
-  );
-}
-
-/** Sends `requestCount` concurrent requests and returns the number of each outcome. */
-export async function countOutcomes(requestCount, sendRequest) {
-  const outcomes = await Promise.all(
-    Array.from({ length: requestCount }, (_, index) => getOutcome(sendRequest(index))),
-  );
-  const counts = {};
-  for (const outcome of outcomes) counts[outcome] = (counts[outcome] ?? 0) + 1;
-  return counts;
-}
-
 /** Every rate limit window starts at a full hour. */
 export function advanceToNextHour(clock) {
   const hourMs = 3_600_000;

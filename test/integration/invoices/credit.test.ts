@@ -4,7 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { createEuros, createSignedInFirm } from '../../factories/firm';
 import { buildDiscountTerms, issueInvoice } from '../../factories/invoices';
 import { buildInvoiceOrder, dispatchOrder, executeOrder, submitOrder } from '../../factories/payments';
-import { countOutcomes, startMoneyTestServer } from '../../support/moneyTestServer';
+import { countOutcomes } from '../../support/outcomes';
+import { startMoneyTestServer } from '../../support/moneyTestServer';
 
 const server = await startMoneyTestServer();
 
@@ -68,7 +69,7 @@ describe('credit notes', () => {
     await issueCreditNote('50.00');
     expect(
       await countOutcomes([invoice, other, invoice].map(({ id }) => invoices.applyCredit({ invoiceId: id }))),
-    ).toEqual({ fulfilled: 1, NO_CREDIT_AVAILABLE: 2 });
+    ).toEqual({ OK: 1, NO_CREDIT_AVAILABLE: 2 });
   });
 
   test('a credit note that arrives before its invoice is attached later', async () => {

@@ -90,6 +90,8 @@ test('changes to a user apply to the open session', async () => {
   await admin.readRecords('deactivate-user', user.username);
   await expect(auth.signIn(user)).rejects.toMatchObject({ code: 'INVALID_CREDENTIALS' });
   expect(await admin.readRecords('list-users', { business: business.id })).toMatchObject([{ isActive: false }]);
+  const [reactivation] = await admin.readRecords('reactivate-user', user.username);
+  expect(await auth.startPasswordSetup({ ...user, ...reactivation })).toMatchObject({ isSmsSent: true });
 });
 
 test('an API key works until it is revoked', async () => {
@@ -113,7 +115,7 @@ test('a name that two businesses share selects neither', async () => {
 
 test.each([
   [['update-user', 'jana', { roles: 'payer,admin' }], 2, 'Expected "payer"'],
-  [['update-user', 'jana', { 'approval-limit': '5.000' }], 1, 'AMOUNT_TOO_MANY_DECIMALS'],
+  [['update-user', 'jana', { 'approval-limit': '5.000' }], 2, 'AMOUNT_TOO_MANY_DECIMALS'],
   [['create-api-key', 'supplier', { name: 'Billing' }], 2, 'needs --business'],
 ])('%j exits with %i', async (commandArguments, exitCode, message) => {
   expect(await admin.runCommand(...commandArguments)).toEqual({

@@ -15,7 +15,8 @@ import {
   submitOrder,
 } from '../../factories/payments';
 import { signInOnPhone } from '../../factories/phone';
-import { countOutcomes, startMoneyTestServer } from '../../support/moneyTestServer';
+import { countOutcomes } from '../../support/outcomes';
+import { startMoneyTestServer } from '../../support/moneyTestServer';
 
 const server = await startMoneyTestServer();
 

@@ -13,7 +13,8 @@ import {
 } from '../../factories/payments';
 import { createDeviceKey, signInOnPhone } from '../../factories/phone';
 import { createTestApiClient } from '../../support/apiClient';
-import { countOutcomes, startMoneyTestServer } from '../../support/moneyTestServer';
+import { countOutcomes } from '../../support/outcomes';
+import { startMoneyTestServer } from '../../support/moneyTestServer';
 import { startTestServer } from '../../support/testServer';
 
 const server = await startMoneyTestServer();
@@ -38,7 +39,7 @@ describe('concurrency', () => {
     const submissions = await Promise.all(
       Array.from({ length: 100 }, () => signOrder(firm.phone, buildTransferOrder(firm, payee, 10_000))),
     );
-    expect(await submitToBothServers(firm.phone, submissions)).toEqual({ fulfilled: 10, INSUFFICIENT_FUNDS: 90 });
+    expect(await submitToBothServers(firm.phone, submissions)).toEqual({ OK: 10, INSUFFICIENT_FUNDS: 90 });
     expect(await firm.getBalances()).toEqual({ available: 0, booked: 100_000 });
   });
 
@@ -50,12 +51,12 @@ describe('concurrency', () => {
       buildInvoiceOrder(firm, [invoice], { sourceAccountId: accounts[index % 3].id }),
     );
     const submissions = await Promise.all(orders.map((order) => signOrder(firm.phone, order)));
-    expect(await submitToBothServers(firm.phone, submissions)).toEqual({ fulfilled: 1, INVOICE_RESERVED: 9 });
+    expect(await submitToBothServers(firm.phone, submissions)).toEqual({ OK: 1, INVOICE_RESERVED: 9 });
   });
 
   test('concurrent repeats of a payment of the whole balance all return the first result', async () => {
     const { firm, submission } = await createSignedTransfer(10_000, { balances: { EUR: 10_000 } });
-    expect(await submitToBothServers(firm.phone, Array(30).fill(submission))).toEqual({ fulfilled: 30 });
+    expect(await submitToBothServers(firm.phone, Array(30).fill(submission))).toEqual({ OK: 30 });
     await server.runJobs();
     expect(server.listSubmissions(submission.orderId)).toHaveLength(1);
   });

@@ -8,7 +8,7 @@ export function createBusinessOption(): Option {
 export function parseAmountOption(optionName: string, text: string, currency: string): Money {
   const result = parseNonNegativeAmount(text, currency.trim().toUpperCase(), 'en');
   if (result.ok) return result.value;
-  throw new Error(
+  throw new InvalidArgumentError(
     `${optionName} "${text}" is not an amount in ${currency}, such as 5000 or 1234.56: ${result.errorCode}`,
   );
 }

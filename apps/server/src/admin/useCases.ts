@@ -3,7 +3,14 @@ export { runInTransaction } from '../database/transaction';
 export { createApiKey, listApiKeys, revokeApiKey } from '../features/auth/apiKeys';
 export { listDevices, revokeDevice } from '../features/auth/devices';
 export { issuePasswordSetupCode } from '../features/auth/passwordSetup';
-export { createUser, deactivateUser, getUserByUsername, listUsers, updateUser } from '../features/auth/users';
+export {
+  createUser,
+  deactivateUser,
+  getUserByUsername,
+  listUsers,
+  reactivateUser,
+  updateUser,
+} from '../features/auth/users';
 export { createBusiness } from '../features/businesses/createBusiness';
 export { listBusinesses, loadScope } from '../features/businesses/directory';
 export { importRates } from '../features/exchangeRates/importRates';

@@ -98,11 +98,20 @@ export function addUserCommands({ program, runWithDatabase, printRecord, printRe
 
   program
     .command('deactivate-user <username>')
-    .description('block a user permanently and end all of their sessions')
+    .description('block a user, unlink their phones and end their sessions')
     .action((username: string) =>
       runForUser(username, async (useCases, database, scope, userId) => {
         await useCases.deactivateUser(database, scope, userId);
         printRecord({ deactivatedUser: username });
+      }),
+    );
+
+  program
+    .command('reactivate-user <username>')
+    .description('unblock a user and print the one-time code for setting a new password')
+    .action((username: string) =>
+      runForUser(username, async (useCases, database, scope, userId) => {
+        printRecord(await useCases.reactivateUser(database, scope, userId));
       }),
     );
 

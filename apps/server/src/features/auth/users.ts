@@ -8,6 +8,7 @@ import type { BusinessScope } from '../../scope';
 import { getBusiness } from '../businesses/directory';
 import { revokeOtherDevices } from './devices';
 import { hashPassword } from './passwords';
+import { issuePasswordSetupCode } from './passwordSetup';
 import { recordSecurityEvent } from './securityEvents';
 import { findUserRecord, lockUser, toApprovalLimit, type UserRecord } from './userRecords';
 import { createUserSchemas } from './userSchemas';
@@ -86,8 +87,23 @@ export function deactivateUser(database: Database, scope: BusinessScope, userId:
   });
 }
 
+/** Returns a new setup code. The old password and any earlier code stay void, because others may know them by now. */
+export function reactivateUser(database: Database, scope: BusinessScope, userId: string) {
+  return runInTransaction(database, async (transaction) => {
+    const { isActive, username } = await lockUser(transaction, scope.businessId, userId);
+    if (isActive) throw new ApiError('CONFLICT', `username ${username} is already active`);
+    await transaction
+      .updateTable('users')
+      .set({ isActive: true, passwordHash: null })
+      .where('id', '=', userId)
+      .execute();
+    await recordSecurityEvent(transaction, scope, userId, 'user.reactivated');
+    return issuePasswordSetupCode(transaction, scope, userId);
+  });
+}
+
 export async function getUserByUsername(database: Database, username: string): Promise<User> {
-  const user = await findUserRecord(database, parseInput(usernameSchema, username));
+  const user = await findUserRecord(database, parseInput(usernameSchema, username, { inputName: 'username' }));
   if (!user) throw createNotFoundError('username', username);
   return toUser(user);
 }
