@@ -14,6 +14,8 @@ export async function createEmptyDatabase(templateUrl?) {
 }
 
 export async function createMigratedDatabase() {
+  const templateUrl = process.env.TEMPLATE_DATABASE_URL;
+  if (templateUrl) return createEmptyDatabase(templateUrl);
   const database = await createEmptyDatabase();
   await migrateDatabase(database.url).catch(async (error) => {
     await database.dropDatabase();
