@@ -15,6 +15,7 @@ export interface Pagination {
   fetchStatus: FetchStatus;
   isError: boolean;
   fetchNextPage: () => unknown;
+  onVisibleRowChange: (rowIndex: number) => void;
 }
 
 export interface DataTableProps<Row, SortKey extends string>
@@ -60,7 +61,7 @@ export function DataTable<Row, SortKey extends string = never>(props: DataTableP
   const { label, rows, getRowId, selection, onOpenRow, openRowId, height, pagination } = props;
   const containerRef = useRef<HTMLDivElement>(null);
   const { activeIndex, setActiveRowId, toggleRow, handleRowKeyDown } = useRowInteraction(props, containerRef);
-  const { virtualRows, trailingGap } = useVirtualRows(containerRef, rows.length, activeIndex);
+  const { virtualRows, firstVisibleIndex, trailingGap } = useVirtualRows(containerRef, rows.length, activeIndex);
   const checkboxWidth = selection ? ROW_HEIGHT : 0;
   const availableWidth = useElementWidth(containerRef) - checkboxWidth;
   const columns = useMemo(() => selectVisibleColumns(props.columns, availableWidth), [props.columns, availableWidth]);
@@ -69,6 +70,8 @@ export function DataTable<Row, SortKey extends string = never>(props: DataTableP
   const canFetch = pagination?.hasNextPage && pagination.fetchStatus === 'idle' && !pagination.isError;
   const fetchNextPage = isNearEnd && canFetch ? pagination.fetchNextPage : null;
   useEffect(() => void fetchNextPage?.(), [fetchNextPage, rows.length]);
+  const onVisibleRowChange = pagination?.onVisibleRowChange;
+  useEffect(() => onVisibleRowChange?.(firstVisibleIndex), [onVisibleRowChange, firstVisibleIndex]);
 
   function changeSort(sort: Sort<SortKey>): void {
     containerRef.current?.scrollTo({ top: 0 });

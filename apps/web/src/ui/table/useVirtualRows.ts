@@ -42,6 +42,7 @@ export function useVirtualRows(containerRef: RefObject<HTMLElement | null>, rowC
   const items = virtualizer.getVirtualItems();
   return {
     virtualRows: items.map(({ index, start }, position) => ({ index, gap: start - (items[position - 1]?.end ?? 0) })),
+    firstVisibleIndex: virtualizer.range?.startIndex ?? 0,
     trailingGap: virtualizer.getTotalSize() - (items.at(-1)?.end ?? 0),
   };
 }
