@@ -6,7 +6,7 @@ import { buildInvoiceOrder, buildTransferOrder, createPayee, signOrder } from '.
 import { createTestApiClient } from '../support/apiClient';
 import { listIndexes, mapConcurrently } from '../support/concurrency';
 import { listIntegrityProblems } from '../support/moneyTestServer';
-import { createProductionStack } from '../support/productionStack';
+import { createProductionStack, getNoonTimeZone } from '../support/productionStack';
 import { FAULT_TEST_TIMEOUT_MS, scaleCount } from './faultSettings';
 
 const FIRM_COUNT = scaleCount(100);
@@ -16,12 +16,6 @@ const PAYMENT_COUNT = FIRM_COUNT * (INVOICES_PER_FIRM + FUNDED_TRANSFERS_PER_FIR
 const KILL_COUNT = scaleCount(50);
 const DISCONNECT_COUNT = scaleCount(10);
 const APPLICATION_NAME = 'fault_test_server';
-
-/** A zone in which it is now about noon, so that no signed execution date passes during the run. */
-function getNoonTimeZone() {
-  const offset = new Date().getUTCHours() - 12;
-  return `Etc/GMT${offset < 0 ? '' : '+'}${offset}`;
-}
 
 /** Signs two competing payments for each invoice, from two accounts, and more transfers than a third account can fund. */
 async function prepareFirm(server) {

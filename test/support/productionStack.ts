@@ -5,6 +5,12 @@ import { startMockTwilio } from './mockTwilio';
 import { createProductionBuild, createProductionSettings, startProductionServer } from './productionServer';
 import { createMigratedDatabase } from './temporaryDatabase';
 
+/** A zone in which it is now about noon, so that no signed execution date passes during the run. */
+export function getNoonTimeZone() {
+  const offset = new Date().getUTCHours() - 12;
+  return `Etc/GMT${offset < 0 ? '' : '+'}${offset}`;
+}
+
 /** The production build with a temporary database, a mock bank that executes at once, and a mock SMS provider. */
 export async function createProductionStack(buildOptions?) {
   const [build, temporaryDatabase, bank, twilio] = await Promise.all([

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { currencySchema } from './common';
 
-export const MAX_BATCH_SIZE = 1000;
+const MAX_BATCH_SIZE = 1000;
 
 /** An exact decimal in major units. A JSON number is read by its shortest decimal form. */
 export const decimalSchema = v.pipe(

@@ -9,7 +9,7 @@ export type Language = (typeof LANGUAGES)[number];
 export const LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE', fr: 'fr-FR' };
 
 export const THEMES = ['system', 'light', 'dark'] as const;
-export const WIDGET_KEYS = ['balances', 'invoices', 'discounts', 'approvals'] as const;
+const WIDGET_KEYS = ['balances', 'invoices', 'discounts', 'approvals'] as const;
 export type WidgetKey = (typeof WIDGET_KEYS)[number];
 
 export const preferencesSchema = v.object({

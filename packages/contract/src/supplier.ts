@@ -84,7 +84,6 @@ export const feedEventSchema = v.variant('type', [
   v.object({ type: v.literal('external_payment'), invoiceNumber: numberSchema, ...amountEventEntries }),
   v.object({ type: v.literal('volume_discount'), description: createTextSchema(1, 200), ...amountEventEntries }),
 ]);
-export type FeedEventInput = v.InferInput<typeof feedEventSchema>;
 export type FeedEvent = v.InferOutput<typeof feedEventSchema>;
 
 const remittanceSchema = v.object({

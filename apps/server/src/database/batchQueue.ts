@@ -1,3 +1,7 @@
+import { setImmediate } from 'node:timers/promises';
+
+const MAX_BATCH_SIZE = 64;
+
 interface QueuedItem<Item, Result> {
   item: Item;
   resolve: (result: Result) => void;
@@ -9,9 +13,9 @@ interface QueuedItem<Item, Result> {
  * next batch. `processBatch` returns one result per item and must be idempotent, because the items of a
  * failed batch are repeated singly so that one cannot fail the others.
  */
-export function createBatchQueue<Item, Result>(
+function createBatchQueue<Item, Result>(
   processBatch: (items: Item[]) => Promise<Result[]>,
-  { concurrency, maxBatchSize }: { concurrency: number; maxBatchSize: number },
+  concurrency: number,
 ): (item: Item) => Promise<Result> {
   const queue: QueuedItem<Item, Result>[] = [];
   let runningCount = 0;
@@ -28,7 +32,9 @@ export function createBatchQueue<Item, Result>(
 
   async function drainQueue(): Promise<void> {
     runningCount += 1;
-    while (queue.length > 0) await runBatch(queue.splice(0, maxBatchSize));
+    // Requests that are already readable on other sockets join the first batch.
+    await setImmediate();
+    while (queue.length > 0) await runBatch(queue.splice(0, MAX_BATCH_SIZE));
     runningCount -= 1;
   }
 
@@ -37,4 +43,18 @@ export function createBatchQueue<Item, Result>(
       queue.push({ item, resolve, reject });
       if (runningCount < concurrency) void drainQueue();
     });
+}
+
+/** Defines a function that keeps one batch queue per `owner`, such as a pool. */
+export function defineBatchedOperation<Owner extends object, Item, Result>(
+  processBatch: (owner: Owner, items: Item[]) => Promise<Result[]>,
+  { concurrency }: { concurrency: number },
+): (owner: Owner, item: Item) => Promise<Result> {
+  const queues = new WeakMap<Owner, (item: Item) => Promise<Result>>();
+  return (owner, item) => {
+    const enqueueItem =
+      queues.get(owner) ?? createBatchQueue((items: Item[]) => processBatch(owner, items), concurrency);
+    queues.set(owner, enqueueItem);
+    return enqueueItem(item);
+  };
 }

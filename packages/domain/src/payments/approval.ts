@@ -1,5 +1,5 @@
 import { convertMoney, type ExchangeRate } from '../exchangeRates/rates';
-import { subtractMoney, type Money } from '../money/money';
+import { createMoney, subtractMoney, type Money } from '../money/money';
 
 export const USER_ROLES = ['payer', 'approver'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
@@ -22,6 +22,11 @@ export function canDecidePayment(user: { id: string; roles: readonly UserRole[] 
 /** A user without a role can only read. */
 export function canCancelPayments(user: { roles: readonly UserRole[] }): boolean {
   return user.roles.length > 0;
+}
+
+/** `booked` and `held` are minor units. */
+export function calculateAvailableBalance(account: { booked: number; held: number; currency: string }): Money {
+  return createMoney(account.booked - account.held, account.currency);
 }
 
 export function hasSufficientFunds(available: Money, debit: Money): boolean {

@@ -18,7 +18,7 @@ import { buildRemittanceText } from './remittance';
 import type { Allocation, InvoiceInstruction, PaymentQuote, PaymentTerms, TransferInstruction } from './types';
 
 /** The SEPA maximum of 999,999,999.99, applied to the minor units of every currency. */
-export const MAX_PAYMENT_MINOR_UNITS = 99_999_999_999;
+const MAX_PAYMENT_MINOR_UNITS = 99_999_999_999;
 
 export type QuoteErrorCode =
   | SelectionErrorCode
@@ -46,10 +46,7 @@ export interface QuoteContext extends PricingContext {
 type TotalsContext = Pick<QuoteContext, 'sourceCurrency' | 'rates' | 'today'>;
 
 /** Adds up the payments of an order. */
-export function summarizePayments(
-  payments: PaymentTerms[],
-  { sourceCurrency, rates, today }: TotalsContext,
-): PaymentQuote {
+function summarizePayments(payments: PaymentTerms[], { sourceCurrency, rates, today }: TotalsContext): PaymentQuote {
   const currency = payments[0]?.amount.currency ?? sourceCurrency;
   return {
     payments,

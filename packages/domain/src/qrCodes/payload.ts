@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { createFailure, createSuccess, type ParseResult } from '../parseResult';
 
-export const QR_CODE_KINDS = ['login', 'approve'] as const;
+const QR_CODE_KINDS = ['login', 'approve'] as const;
 export type QrCodeKind = (typeof QR_CODE_KINDS)[number];
 
 export const QR_CODE_LIFETIME_SECONDS = 120;

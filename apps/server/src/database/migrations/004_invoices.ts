@@ -14,6 +14,7 @@ create table invoices (
   id uuid not null,
   business_id uuid not null references businesses,
   number text collate "C" not null,
+  search_key text not null generated always as (lower(translate(number collate "default", ' -_/.', ''))) stored,
   issue_date date not null,
   due_date date not null,
   currency text not null,
@@ -48,12 +49,13 @@ create table invoices (
   foreign key (business_id, superseded_by) references invoices (business_id, id)
 );
 create index invoices_unpaid on invoices (business_id, due_date, number) where outstanding > 0;
+create index invoices_paid_by_due_date on invoices (business_id, due_date, number) where outstanding = 0;
+create index invoices_paid_by_gross on invoices (business_id, gross, number) where outstanding = 0;
 create index invoices_queried on invoices (business_id, due_date, number) where has_open_query;
 create index invoices_by_issue_date on invoices (business_id, issue_date, number);
 create index invoices_with_excess on invoices (business_id) where excess > 0;
 create index invoices_by_superseded_number on invoices (business_id, superseded_number) where superseded_number is not null;
-create index invoices_by_number_trigram on invoices
-  using gin (business_id, translate(number collate "default", ' -_/.', '') gin_trgm_ops);
+create index invoices_by_number_trigram on invoices using gin (business_id, search_key gin_trgm_ops);
 
 -- Kept apart from invoices so that lists and balance updates touch narrow rows.
 create table invoice_details (

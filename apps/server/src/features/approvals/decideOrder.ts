@@ -3,7 +3,7 @@ import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
 import { reserveInvoices } from '../invoices/reservations';
-import { lockAccount } from '../ledger/accounts';
+import { lockAvailableBalance } from '../ledger/accountLocks';
 import { buildSubmittedWrite, toFigureColumns } from '../payments/buildPayment';
 import { endPayments, notifyCreator, type PaymentContext } from '../payments/endPayments';
 import {
@@ -45,11 +45,8 @@ export async function approveOrder(
     const { quote } = requoteOrder(order);
     assertSignedTerms('approve', quote, input);
     if (payables) await reserveInvoices(payables, quote.payments);
-    const account = await lockAccount(transaction, {
-      businessId: session.businessId,
-      accountId: order[0].sourceAccountId,
-    });
-    assertSufficientFunds(account.available, quote.totalDebit);
+    const available = await lockAvailableBalance(transaction, session.businessId, order[0].sourceAccountId);
+    assertSufficientFunds(available, quote.totalDebit);
 
     const figures = quote.payments.map(toFigureColumns);
     const writes = order.map((payment, index) => ({

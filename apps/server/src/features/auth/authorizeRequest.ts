@@ -1,6 +1,8 @@
 import { SESSION, type AccessPolicy } from '@bank/contract';
 import type { FastifyRequest } from 'fastify';
 import { ApiError } from '../../errors/apiError';
+import { defineBatchedOperation } from '../../database/batchQueue';
+import { matchAnyParameter } from '../../database/expressions';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
@@ -17,13 +19,22 @@ import { toApprovalLimit } from './userRecords';
 
 const ACTIVITY_WRITE_INTERVAL_SECONDS = 5;
 
-const selectSession = definePreparedQuery((database, bindParameter: BindParameter<{ tokenHash: Buffer }>) =>
+const selectSessions = definePreparedQuery((database, bindParameter: BindParameter<{ tokenHashes: Buffer[] }>) =>
   selectSessionStates(database)
     .innerJoin('sessionTokens', 'sessionTokens.sessionId', 'sessions.id')
     .innerJoin('businesses', 'businesses.id', 'sessions.businessId')
     .select(['issuedAt', 'refreshRequestId', 'timeZone', 'displayName', 'roles', 'approvalLimit'])
-    .select(['deviceId', 'publicKey', 'isRooted'])
-    .where('accessTokenHash', '=', bindParameter('tokenHash')),
+    .select(['deviceId', 'publicKey', 'isRooted', 'accessTokenHash'])
+    .where('accessTokenHash', '=', matchAnyParameter(bindParameter('tokenHashes'), 'bytea')),
+);
+
+/** Concurrent requests share one read. Nothing is cached, so a revocation applies to the next request. */
+const findSessionRow = defineBatchedOperation(
+  async (database: Database, tokenHashes: Buffer[]) => {
+    const rows = await selectSessions(database, { tokenHashes });
+    return tokenHashes.map((tokenHash) => rows.find(({ accessTokenHash }) => accessTokenHash.equals(tokenHash)));
+  },
+  { concurrency: 1 },
 );
 
 function readBearerToken({ headers }: FastifyRequest): string | undefined {
@@ -31,7 +42,7 @@ function readBearerToken({ headers }: FastifyRequest): string | undefined {
 }
 
 async function loadActiveSession(database: Database, token: string | undefined, isPhone: boolean, now: Date) {
-  const [row] = token ? await selectSession(database, { tokenHash: hashSecret(token) }) : [];
+  const row = token ? await findSessionRow(database, hashSecret(token)) : undefined;
   if (!row || isPhone !== (row.browser === null))
     throw new ApiError('UNAUTHORIZED', 'access token or session cookie is missing or unknown');
   const sessionError = findSessionError(row, now);

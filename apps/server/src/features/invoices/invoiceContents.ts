@@ -16,21 +16,16 @@ const upsertDetails = defineBulkUpsert('invoiceDetails', ['businessId', 'invoice
   lines: 'json',
 });
 
-// The first line of an invoice with a given SKU sets its price.
-const insertPrices = defineBulkInsert(
-  'invoicePrices',
-  {
-    businessId: 'uuid',
-    sku: 'text',
-    issueDate: 'date',
-    invoiceNumber: 'text',
-    currency: 'text',
-    unit: 'text',
-    unitPrice: 'numeric',
-    baseQuantity: 'numeric',
-  },
-  sql`on conflict do nothing`,
-);
+const insertPrices = defineBulkInsert('invoicePrices', {
+  businessId: 'uuid',
+  sku: 'text',
+  issueDate: 'date',
+  invoiceNumber: 'text',
+  currency: 'text',
+  unit: 'text',
+  unitPrice: 'numeric',
+  baseQuantity: 'numeric',
+});
 
 /** Saves invoices as the supplier issued them, with their lines. */
 export async function saveInvoicesWithContent(
@@ -58,10 +53,12 @@ export async function saveInvoicesWithContent(
   await insertPrices(
     transaction,
     changes.flatMap(({ after: { issueDate, number, currency }, content }) =>
-      content.lines.flatMap(({ sku, unit, unitPrice, baseQuantity }) =>
-        sku === null || unitPrice === null
-          ? []
-          : { businessId, sku, issueDate, invoiceNumber: number, currency, unit, unitPrice, baseQuantity },
+      // The last line with a given SKU sets its price.
+      [...new Map(content.lines.map((line) => [line.sku, line])).values()].flatMap(
+        ({ sku, unit, unitPrice, baseQuantity }) =>
+          sku === null || unitPrice === null
+            ? []
+            : { businessId, sku, issueDate, invoiceNumber: number, currency, unit, unitPrice, baseQuantity },
       ),
     ),
   );

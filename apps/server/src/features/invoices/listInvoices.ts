@@ -51,7 +51,7 @@ function buildPageQuery(database: Database, shape: PageShape, bindParameter: Bin
     .where('businessId', '=', bindParameter('businessId'))
     .where(
       shape.filter === 'search'
-        ? sql<boolean>`translate(number collate "default", ' -_/.', '') ilike ${bindParameter('pattern')}`
+        ? sql<boolean>`search_key like lower(${bindParameter('pattern')})`
         : buildTabCondition(shape.filter, bindParameter('today')),
     )
     .$if(shape.hasCursor, (query) =>

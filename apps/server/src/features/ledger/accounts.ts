@@ -1,10 +1,10 @@
 import type { Account } from '@bank/contract';
-import { createMoney, isCurrencyCode, parseIban, type Money } from '@bank/domain';
+import { calculateAvailableBalance, createMoney, isCurrencyCode, parseIban, type Money } from '@bank/domain';
 import type { Selectable } from 'kysely';
 import { ApiError, createNotFoundError } from '../../errors/apiError';
-import { matchAny } from '../../database/expressions';
+
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
-import type { Database, Schema, Transaction } from '../../database/schema';
+import type { Database, Schema } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
 import { recordAuditEvents } from '../audit/auditEvents';
 import { postToAccount } from './postings';
@@ -18,7 +18,7 @@ function toAccount(row: Pick<Selectable<Schema['accounts']>, (typeof ACCOUNT_COL
     name,
     iban,
     currency,
-    available: createMoney(booked - held, currency),
+    available: calculateAvailableBalance(row),
     booked: createMoney(booked, currency),
     updatedAt: updatedAt.toISOString(),
   };
@@ -49,43 +49,6 @@ export function findAccountByIban(database: Database, iban: string) {
     .select(['id', 'businessId', 'currency'])
     .where('iban', '=', iban)
     .executeTakeFirst();
-}
-
-const selectAccountsForUpdate = definePreparedQuery(
-  (database, bindParameter: BindParameter<{ businessIds: string[]; accountIds: string[] }>) =>
-    database
-      .selectFrom('accounts')
-      .select([...ACCOUNT_COLUMNS, 'businessId'])
-      .where('id', '=', matchAny(bindParameter('accountIds')))
-      .where('businessId', '=', matchAny(bindParameter('businessIds')))
-      .orderBy('id')
-      .forNoKeyUpdate(),
-);
-
-export interface AccountKey {
-  businessId: string;
-  accountId: string;
-}
-
-/** Locks the accounts in id order and returns a function that reads one. Accounts are locked after everything else. */
-export async function lockAccounts(
-  transaction: Transaction,
-  keys: readonly AccountKey[],
-): Promise<(key: AccountKey) => Account> {
-  const rows = await selectAccountsForUpdate(transaction, {
-    businessIds: keys.map(({ businessId }) => businessId),
-    accountIds: keys.map(({ accountId }) => accountId),
-  });
-  return ({ businessId, accountId }) => {
-    const row = rows.find(({ id }) => id === accountId);
-    if (row?.businessId !== businessId) throw createNotFoundError('accountId', accountId);
-    return toAccount(row);
-  };
-}
-
-export async function lockAccount(transaction: Transaction, key: AccountKey): Promise<Account> {
-  const getLockedAccount = await lockAccounts(transaction, [key]);
-  return getLockedAccount(key);
 }
 
 export async function createAccount(

@@ -1,9 +1,9 @@
 import { MAX_PAYEES_PER_USER, type Payee } from '@bank/contract';
-import { toDestination, validatePayee, type PayeeInput } from '@bank/domain';
-import type { Selectable } from 'kysely';
+import { toDestination, validatePayee, type Destination, type PayeeInput } from '@bank/domain';
+import type { Expression, Selectable } from 'kysely';
 import { ApiError } from '../../errors/apiError';
-import { matchAny } from '../../database/expressions';
-import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
+import { aggregateRows, matchAnyParameter } from '../../database/expressions';
+
 import { runRetriedTransaction } from '../../database/retry';
 import type { Database, Schema, Transaction } from '../../database/schema';
 import type { Session } from '../../scope';
@@ -32,23 +32,37 @@ export async function listPayees(database: Database, session: Session): Promise<
   return rows.map(toPayee).sort((left, right) => nameCollator.compare(left.name, right.name));
 }
 
-const selectPayeesById = definePreparedQuery(
-  (database, bindParameter: BindParameter<{ payeeIds: readonly string[] }>) =>
-    database
-      .selectFrom('payees')
-      .selectAll()
-      .where('id', '=', matchAny(bindParameter('payeeIds')))
-      .forKeyShare(),
-);
+const DESTINATION_COLUMNS = ['name', 'iban', 'accountNumber', 'bic', 'clearingCode', 'town', 'country'] as const;
 
-/** Loads payees, of several users if need be, and blocks their deletion. The returned function checks the owner. */
-export async function loadPayees(database: Database, payeeIds: readonly string[], { includeDeleted = false } = {}) {
-  const rows = payeeIds.length === 0 ? [] : await selectPayeesById(database, { payeeIds });
-  return (userId: string, payeeId: string) => {
-    const row = rows.find(({ id }) => id === payeeId);
-    if (row?.userId !== userId || (row.deletedAt !== null && !includeDeleted)) throw createPayeeNotFoundError(payeeId);
-    return toDestination(row);
-  };
+/** An expression that reads payees, of several users if need be, and blocks their deletion. */
+export function buildPayeeLock(database: Database, payeeIds: Expression<string[]>) {
+  const query = database
+    .selectFrom('payees')
+    .selectAll()
+    .where('id', '=', matchAnyParameter(payeeIds))
+    .where('deletedAt', 'is', null)
+    .forKeyShare();
+  return aggregateRows(query, ['id', 'userId', ...DESTINATION_COLUMNS]);
+}
+
+export function getOwnPayee(
+  payees: readonly (Destination & { id: string; userId: string })[],
+  userId: string,
+  payeeId: string,
+): Destination {
+  const payee = payees.find(({ id }) => id === payeeId);
+  if (payee?.userId !== userId) throw createPayeeNotFoundError(payeeId);
+  return toDestination(payee);
+}
+
+export async function loadOwnPayee(
+  database: Database,
+  userId: string,
+  payeeId: string,
+  { includeDeleted = false } = {},
+): Promise<Destination> {
+  const query = database.selectFrom('payees').selectAll().where('id', '=', payeeId);
+  return getOwnPayee(await (includeDeleted ? query : query.where('deletedAt', 'is', null)).execute(), userId, payeeId);
 }
 
 export async function savePayee(

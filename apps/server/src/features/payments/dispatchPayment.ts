@@ -5,7 +5,8 @@ import type { ProcessorPayment, ProcessorResult } from '../../ports/paymentProce
 import { getBusiness } from '../businesses/directory';
 import { listRates } from '../exchangeRates/rates';
 import { setAllocationStatus } from '../invoices/reservations';
-import { getAccount, lockAccount } from '../ledger/accounts';
+import { lockAvailableBalance } from '../ledger/accountLocks';
+import { getAccount } from '../ledger/accounts';
 import { applyProcessorUpdate } from './applyResult';
 import { failPayment, type PaymentContext } from './endPayments';
 import { getEarliestRetryTime } from './jobs';
@@ -41,7 +42,7 @@ async function beginAttempt(context: PaymentContext, storedPayment: PaymentRow):
   const { debit } = toPaymentTerms(duePayment);
   const { businessId, sourceAccountId: accountId } = duePayment;
   const available = isScheduled
-    ? (await lockAccount(transaction, { businessId, accountId })).available
+    ? await lockAvailableBalance(transaction, businessId, accountId)
     : addMoney((await getAccount(transaction, businessId, accountId)).available, debit);
   if (!hasSufficientFunds(available, debit)) {
     await failPayment(context, duePayment, 'insufficient_funds');

@@ -15,7 +15,7 @@ import type { BusinessScope } from '../../scope';
 import { listActiveUsers } from '../businesses/directory';
 import { findInvoiceSummaries } from '../invoices/summaries';
 import { listSupplierAccounts } from '../invoices/supplierAccounts';
-import { loadPayees } from '../payees/payees';
+import { loadOwnPayee } from '../payees/payees';
 
 export interface OrderInput {
   orderId: string;
@@ -52,8 +52,8 @@ export async function loadOrderSubject(
   payeeOptions?: { includeDeleted: boolean },
 ): Promise<OrderSubject> {
   if (instruction.kind !== 'transfer') return loadInvoiceSubject(database, scope, instruction.items);
-  const getPayee = await loadPayees(database, [instruction.payeeId], payeeOptions);
-  return { destination: getPayee(creatorId, instruction.payeeId), invoices: [] };
+
+  return { destination: await loadOwnPayee(database, creatorId, instruction.payeeId, payeeOptions), invoices: [] };
 }
 
 export function quoteOrder(

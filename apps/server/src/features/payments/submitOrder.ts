@@ -1,19 +1,16 @@
+import assert from 'node:assert';
 import type { SubmissionResult } from '@bank/contract';
 import { ApiError } from '../../errors/apiError';
 import { hashContent } from '../../input/contentHash';
-import { createBatchQueue } from '../../database/batchQueue';
+import { defineBatchedOperation } from '../../database/batchQueue';
 import { runRetriedTransaction } from '../../database/retry';
 import type { Dependencies } from '../../dependencies';
 import type { Session } from '../../scope';
-import { acceptSubmissions, type Submission, type SubmissionInput } from './acceptSubmissions';
+import { acceptSubmissions } from './acceptSubmissions';
 import { assertValidSignature } from './guards';
+import type { Submission, SubmissionInput } from './idempotency';
 
 type SubmitDependencies = Pick<Dependencies, 'database' | 'config' | 'clock'>;
-
-const transferQueues = new WeakMap<
-  SubmitDependencies,
-  (submission: Submission) => Promise<SubmissionResult | ApiError>
->();
 
 function commitSubmissions(
   dependencies: SubmitDependencies,
@@ -24,23 +21,8 @@ function commitSubmissions(
   );
 }
 
-function createSubmissionQueue(dependencies: SubmitDependencies) {
-  return createBatchQueue((submissions: Submission[]) => commitSubmissions(dependencies, submissions), {
-    concurrency: 2,
-    maxBatchSize: 64,
-  });
-}
-
-/**
- * Concurrent transfers share one transaction, and so one account lock and one commit. An invoice order runs
- * alone, because it may have to wait for its business's feed.
- */
-function getSubmissionQueue(dependencies: SubmitDependencies, { instruction }: SubmissionInput) {
-  if (instruction.kind !== 'transfer') return createSubmissionQueue(dependencies);
-  const queue = transferQueues.get(dependencies) ?? createSubmissionQueue(dependencies);
-  transferQueues.set(dependencies, queue);
-  return queue;
-}
+/** Concurrent transfers share one transaction, and so one account lock and one commit. */
+const commitTransfer = defineBatchedOperation(commitSubmissions, { concurrency: 2 });
 
 export async function submitOrder(
   dependencies: SubmitDependencies,
@@ -49,8 +31,13 @@ export async function submitOrder(
 ): Promise<SubmissionResult> {
   await assertValidSignature(session, input);
   const contentHash = hashContent([session.user.id, input.orderId, input.instruction, input.signedPayload]);
-  const enqueueSubmission = getSubmissionQueue(dependencies, input);
-  const result = await enqueueSubmission({ session, input, contentHash });
+  const submission = { session, input, contentHash };
+  // An invoice order runs alone, because it may have to wait for its business's feed.
+  const [result] =
+    input.instruction.kind === 'transfer'
+      ? [await commitTransfer(dependencies, submission)]
+      : await commitSubmissions(dependencies, [submission]);
+  assert(result, `orderId ${input.orderId} has no result`);
   if (result instanceof ApiError) throw result;
   return result;
 }

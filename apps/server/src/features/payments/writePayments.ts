@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { buildBulkInsert, buildOverwriteList, buildRecordset } from '../../database/bulkWrite';
+import { matchAnyParameter } from '../../database/expressions';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
 import { WriteConflictError } from '../../database/retry';
 import type { Transaction } from '../../database/schema';
@@ -128,5 +129,5 @@ export const updatePayments = defineWrite<PaymentRow>((bindParameter) => {
   return sql`
     update payments set ${sql.join(assignments)}
     from ${buildRecordset(bindParameter('payments'), { id: 'uuid', businessId: 'uuid', ...updatableColumns })}
-    where payments.id = any(${bindParameter('paymentIds')}) and payments.id = input.id and business_id = input."businessId"`;
+    where payments.id = ${matchAnyParameter(bindParameter('paymentIds'))} and payments.id = input.id and business_id = input."businessId"`;
 });

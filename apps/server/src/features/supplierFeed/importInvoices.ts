@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { invoiceRecordSchema, type RecordResult } from '@bank/contract';
 import { parseRecord, toRejection } from '../../input/batchRecords';
 import type { CoreDependencies } from '../../dependencies';
@@ -9,6 +10,9 @@ import { storeRecords, type ValidEntry } from './storeRecords';
 
 export type { OriginalDocument };
 
+/** Validating a whole batch at once would stall every other request. */
+const RECORDS_PER_EVENT_LOOP_TURN = 20;
+
 /** Imports the valid records in one transaction, and returns a result for every entry, in order. */
 export async function importInvoices(
   { database, changes }: CoreDependencies,
@@ -18,6 +22,7 @@ export async function importInvoices(
   const rejections: RecordResult[] = [];
   const validEntries: ValidEntry[] = [];
   for (const [index, { record, originals = [] }] of entries.entries()) {
+    if (index % RECORDS_PER_EVENT_LOOP_TURN === 0) await setImmediate();
     try {
       validEntries.push({
         index,
