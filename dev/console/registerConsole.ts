@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { colorSchemes } from '@bank/client/design';
 import { idSchema, replyEntries } from '@bank/contract';
 import type { Server } from '@bank/server/createServer';
-import { listBusinesses, loadScope } from '@bank/server/features/businesses/directory';
+import { listBusinesses, loadScope } from '@bank/server/features/businesses/businesses';
 import { listBusinessQueries } from '@bank/server/features/invoiceQueries/listQueries';
 import { closeQuery, replyToQuery } from '@bank/server/features/invoiceQueries/updateQuery';
 import { ApiError } from '@bank/server/errors/apiError';

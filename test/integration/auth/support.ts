@@ -1,5 +1,5 @@
 import { listAuditEvents } from '@bank/server/features/audit/auditEvents';
-import { loadScope } from '@bank/server/features/businesses/directory';
+import { loadScope } from '@bank/server/features/businesses/businesses';
 import { createDeviceKey } from '../../factories/phone';
 
 /** Every rate limit window starts at a full hour. */

@@ -1,5 +1,5 @@
 import type { CoreDependencies } from '../dependencies';
-import { listBusinesses } from '../features/businesses/directory';
+import { listBusinesses } from '../features/businesses/businesses';
 import { createScope, type BusinessScope } from '../scope';
 
 export async function resolveBusinessScope(

@@ -12,7 +12,7 @@ export {
   updateUser,
 } from '../features/auth/users';
 export { createBusiness } from '../features/businesses/createBusiness';
-export { listBusinesses, loadScope } from '../features/businesses/directory';
+export { listBusinesses, loadScope } from '../features/businesses/businesses';
 export { importRates } from '../features/exchangeRates/importRates';
 export { listSupplierAccounts, saveSupplierAccount } from '../features/invoices/supplierAccounts';
 export { createAccount, listAccounts } from '../features/ledger/accounts';

@@ -1,5 +1,4 @@
 import type { RecordResult } from '@bank/contract';
-import { parseDecimalAmount, type DecimalAmountErrorCode } from '@bank/domain';
 import type * as v from 'valibot';
 import { ApiError } from '../errors/apiError';
 import { quoteValue } from '../errors/formatError';
@@ -7,15 +6,7 @@ import { parseInput } from './parseInput';
 
 export type RecordStatus = Exclude<RecordResult['status'], 'rejected'>;
 
-/** Low enough for the total of many records to remain a safe integer. */
-const MAX_RECORD_MINOR_UNITS = 999_999_999_999;
 const MAX_ERROR_LENGTH = 400;
-
-const amountErrorTexts: Record<DecimalAmountErrorCode, string> = {
-  AMOUNT_NOT_A_NUMBER: 'is not a decimal number',
-  AMOUNT_TOO_MANY_DECIMALS: 'has more decimals than the currency allows',
-  AMOUNT_TOO_LARGE: `exceeds ${MAX_RECORD_MINOR_UNITS} minor units`,
-};
 
 export function createFieldError(field: string, value: string, problem: string): ApiError {
   return new ApiError('BAD_REQUEST', `${field}: ${quoteValue(value)} ${problem}`);
@@ -23,22 +14,6 @@ export function createFieldError(field: string, value: string, problem: string):
 
 export function parseRecord<Output>(schema: v.GenericSchema<unknown, Output>, record: unknown): Output {
   return parseInput(schema, record, { inputName: 'record', abortEarly: true });
-}
-
-export function parseMinorUnits(field: string, text: string, currency: string): number {
-  const result = parseDecimalAmount(text, currency);
-  if (result.ok && Math.abs(result.value.minorUnits) <= MAX_RECORD_MINOR_UNITS) return result.value.minorUnits;
-  throw createFieldError(
-    field,
-    text,
-    `${amountErrorTexts[result.ok ? 'AMOUNT_TOO_LARGE' : result.errorCode]} (${currency})`,
-  );
-}
-
-export function parsePositiveMinorUnits(field: string, text: string, currency: string): number {
-  const minorUnits = parseMinorUnits(field, text, currency);
-  if (minorUnits <= 0) throw createFieldError(field, text, 'must be above 0');
-  return minorUnits;
 }
 
 /** Converts an ApiError into the result of one record, and rethrows any other error. */
@@ -62,9 +37,4 @@ export async function applyEachRecord<Output>(
     }
   }
   return results;
-}
-
-export function assertRecordAmount(field: string, minorUnits: number): void {
-  if (minorUnits > MAX_RECORD_MINOR_UNITS)
-    throw createFieldError(field, String(minorUnits), amountErrorTexts.AMOUNT_TOO_LARGE);
 }

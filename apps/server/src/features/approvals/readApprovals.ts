@@ -3,7 +3,7 @@ import { canDecidePayment, createMoney, hasSufficientFunds, sumByCurrency, sumMo
 import { createNotFoundError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
-import { loadUserResolver } from '../businesses/directory';
+import { loadUserResolver } from '../businesses/members';
 import { getAccount } from '../ledger/accounts';
 import { getPayeeVerification } from '../payees/verification';
 import { selectOrderPayments } from '../payments/orders';

@@ -4,7 +4,7 @@ import { definePreparedQuery, type BindParameter } from '../../database/prepared
 import type { Database } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
 import { parseInput } from '../../input/parseInput';
-import { getBusiness } from '../businesses/directory';
+import { getBusiness } from '../businesses/businesses';
 import { createToken, hashSecret } from './secrets';
 import { NIL_UUID, recordSecurityEvent } from './securityEvents';
 

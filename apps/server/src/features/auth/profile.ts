@@ -1,7 +1,7 @@
 import type { Profile } from '@bank/contract';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
-import { getBusiness } from '../businesses/directory';
+import { getBusiness } from '../businesses/businesses';
 import { getUserRecord, maskPhone, toApprovalLimit, type UserRecord } from './userRecords';
 
 export async function buildProfile(database: Database, user: UserRecord, now: Date): Promise<Profile> {

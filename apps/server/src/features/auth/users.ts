@@ -5,7 +5,7 @@ import type { Database } from '../../database/schema';
 import { runInTransaction } from '../../database/transaction';
 import { parseInput } from '../../input/parseInput';
 import type { BusinessScope } from '../../scope';
-import { getBusiness } from '../businesses/directory';
+import { getBusiness } from '../businesses/businesses';
 import { revokeOtherDevices } from './devices';
 import { hashPassword } from './passwords';
 import { issuePasswordSetupCode } from './passwordSetup';

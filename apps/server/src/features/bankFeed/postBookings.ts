@@ -1,17 +1,12 @@
 import { bookingSchema, type Booking, type RecordResult } from '@bank/contract';
 import { compareDecimals, createMoney, maskIban, negateMoney, normalizeIban, type Money } from '@bank/domain';
-import {
-  applyEachRecord,
-  createFieldError,
-  parseMinorUnits,
-  parsePositiveMinorUnits,
-  type RecordStatus,
-} from '../../input/batchRecords';
+import { applyEachRecord, createFieldError, type RecordStatus } from '../../input/batchRecords';
+import { parseMinorUnits, parsePositiveMinorUnits } from '../../input/recordAmounts';
 import { hashContent } from '../../input/contentHash';
 import { runRetriedTransaction } from '../../database/retry';
 import type { Transaction } from '../../database/schema';
 import type { CoreDependencies } from '../../dependencies';
-import { loadScope } from '../businesses/directory';
+import { loadScope } from '../businesses/businesses';
 import { findAccountByIban } from '../ledger/accounts';
 import { postToAccount } from '../ledger/postings';
 import { applyResult, isAwaitingResult, recordContradiction } from '../payments/applyResult';

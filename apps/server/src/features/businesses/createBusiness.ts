@@ -6,7 +6,7 @@ import { runInTransaction } from '../../database/transaction';
 import { parseInput } from '../../input/parseInput';
 import { MAX_POSTAL_CODE_LENGTH, MAX_STREET_LENGTH } from '../../xml/iso20022';
 import { recordAuditEvents } from '../audit/auditEvents';
-import type { Business } from './directory';
+import type { Business } from './businesses';
 
 // The lengths are those of a debtor's name and structured address in pain.001.
 const businessSchema = v.object({

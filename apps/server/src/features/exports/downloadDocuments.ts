@@ -2,7 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
-import { getBusiness } from '../businesses/directory';
+import { getBusiness } from '../businesses/businesses';
 import { getInvoiceDetail } from '../invoices/invoiceDetails';
 import { findOriginalPdf } from '../invoices/originalDocuments';
 import { getPaymentDetail } from '../payments/readPayments';

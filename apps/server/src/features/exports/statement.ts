@@ -2,7 +2,7 @@ import type { Account, DateRange } from '@bank/contract';
 import { addMoney, type Money } from '@bank/domain';
 import type { Transaction } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
-import { getBusiness, type Business } from '../businesses/directory';
+import { getBusiness, type Business } from '../businesses/businesses';
 import { getStatementBalances, streamStatementEntries, type StatementEntry } from '../ledger/statement';
 
 export interface Statement extends DateRange {

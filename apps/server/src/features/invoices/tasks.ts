@@ -3,7 +3,8 @@ import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import type { Task } from '../../jobs/jobs';
 import type { BusinessScope } from '../../scope';
-import { listActiveUsers, loadScope } from '../businesses/directory';
+import { loadScope } from '../businesses/businesses';
+import { listActiveUsers } from '../businesses/members';
 import { notifyUsers } from '../notifications/notifyUsers';
 import { IS_UNPAID, listUnpaidInvoices } from './summaries';
 

@@ -2,7 +2,7 @@ import type { Preferences } from '@bank/contract';
 import { SMS_RETRY_SECONDS } from '@bank/domain';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJobs } from '../../jobs/jobs';
-import { findActiveUserPhone } from '../businesses/directory';
+import { findActiveUserPhone } from '../businesses/members';
 import { getPreferences } from '../preferences/preferences';
 import { sendNotificationJob, type Delivery, type Notification } from './notifyUsers';
 import { buildNotificationText } from './smsTexts';

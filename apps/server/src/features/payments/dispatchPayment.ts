@@ -2,7 +2,7 @@ import { addMoney, createMoney, estimateDebit, findConversion, hasSufficientFund
 import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import type { ProcessorPayment, ProcessorResult } from '../../ports/paymentProcessor';
-import { getBusiness } from '../businesses/directory';
+import { getBusiness } from '../businesses/businesses';
 import { listRates } from '../exchangeRates/rates';
 import { setAllocationStatus } from '../invoices/reservations';
 import { lockAvailableBalance } from '../ledger/accountLocks';

@@ -12,7 +12,7 @@ import {
 import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';
-import { listActiveUsers } from '../businesses/directory';
+import { listActiveUsers } from '../businesses/members';
 import { findInvoiceSummaries } from '../invoices/summaries';
 import { listSupplierAccounts } from '../invoices/supplierAccounts';
 import { loadOwnPayee } from '../payees/payees';

@@ -13,7 +13,7 @@ import { createNotFoundError } from '../../errors/apiError';
 import { createPage, decodeSequenceCursor, PAGE_QUERY_LIMIT, STREAM_CHUNK_SIZE } from '../../database/pagination';
 import type { Database } from '../../database/schema';
 import { listAuditEvents } from '../audit/auditEvents';
-import { loadUserResolver } from '../businesses/directory';
+import { loadUserResolver } from '../businesses/members';
 import { loadAllocations } from '../invoices/reservations';
 import { selectOrderPayments } from './orders';
 import { isCancellable, PAYMENT_EVENT_PREFIX, type PaymentRow } from './paymentRows';

@@ -1,6 +1,7 @@
 import type { FeedEvent } from '@bank/contract';
 import { sumPayments } from '@bank/domain';
-import { createFieldError, parsePositiveMinorUnits, type RecordStatus } from '../../input/batchRecords';
+import { createFieldError, type RecordStatus } from '../../input/batchRecords';
+import { parsePositiveMinorUnits } from '../../input/recordAmounts';
 import { hashContent } from '../../input/contentHash';
 import type { Database } from '../../database/schema';
 import type { BusinessScope } from '../../scope';

@@ -1,6 +1,7 @@
 import type { InvoiceRecord } from '@bank/contract';
 import { calculateLineTotal, compareDecimals, roundDecimal, type StatedDiscountTier } from '@bank/domain';
-import { assertRecordAmount, createFieldError, parseMinorUnits } from '../../input/batchRecords';
+import { createFieldError } from '../../input/batchRecords';
+import { assertRecordAmount, parseMinorUnits } from '../../input/recordAmounts';
 import { hashContent } from '../../input/contentHash';
 import type { StoredInvoiceLine } from '../../database/tables/invoices';
 

@@ -8,7 +8,7 @@ import {
   sumMoney,
   type Money,
 } from '@bank/domain';
-import type { Business } from '../../businesses/directory';
+import type { Business } from '../../businesses/businesses';
 import type { ExportLocale } from '../exportLocale';
 import {
   createText,

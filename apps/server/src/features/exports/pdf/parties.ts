@@ -1,5 +1,5 @@
 import { formatIban, type Destination } from '@bank/domain';
-import type { Business } from '../../businesses/directory';
+import type { Business } from '../../businesses/businesses';
 import { createText } from './blocks';
 import { STYLES, type StyledText } from './theme';
 

@@ -1,6 +1,6 @@
 import type { PaymentDetail } from '@bank/contract';
 import { addMoney, negateMoney } from '@bank/domain';
-import type { Business } from '../../businesses/directory';
+import type { Business } from '../../businesses/businesses';
 import { getPaymentStatusText, type ExportLocale } from '../exportLocale';
 import { createText, drawColumns, drawKeyFigures, drawSection, drawTitle, drawTotals } from './blocks';
 import { describeBusiness, describeDestination } from './parties';
