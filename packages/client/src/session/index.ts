@@ -9,7 +9,7 @@ export type { Appearance, SessionEndReason } from './sessionStore';
 export { createThrottle, waitForDelay } from './timers';
 export { useClient, useSessionState } from './useClient';
 export { useDownloadFile } from './useDownloadFile';
-export { createKeyValueStore, type KeyValueStore, type StoredItems, type UserStorage } from './userStorage';
+export { createKeyValueStore, type KeyValueStore, type StoredItems } from './userStorage';
 export { useSecondsLeft } from './useSecondsLeft';
 export { useStoredPreferences } from './useStoredPreferences';
 export { useToast } from './useToast';
