@@ -66,9 +66,7 @@ describe('idempotency', () => {
   test('a duplicate in the same batch returns the first result, although that used up the funds', async () => {
     const { firm, submission: input } = await createSignedTransfer(10_000, { balances: { EUR: 10_000 } });
     const submission = { session: { ...firm.getScope(), user: firm.owner }, input, contentHash: 'hash' };
-    const results = await server.database
-      .transaction()
-      .execute((transaction) => acceptSubmissions(server.dependencies, transaction, [submission, submission]));
+    const results = await acceptSubmissions(server.dependencies, [submission, submission]);
     expect(results).toEqual(Array(2).fill({ orderId: input.orderId, status: 'submitted' }));
   });
 

@@ -8,6 +8,7 @@ export function isUniqueViolation(error: unknown, constraintName?: string): bool
   );
 }
 
-export function isDeadlock(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === '40P01';
+/** A serialization failure, as `assert_no_conflict` raises it, or a deadlock. */
+export function isConcurrencyFailure(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && (error.code === '40001' || error.code === '40P01');
 }

@@ -1,28 +1,29 @@
-import { isDeadlock, isUniqueViolation } from './errors';
+import { isConcurrencyFailure, isUniqueViolation } from './errors';
 import type { Database, Transaction } from './schema';
 
-const MAX_ATTEMPTS = 3;
+const MAX_ATTEMPTS = 8;
 
-/** A conditional write found that a concurrent transaction had changed its row. */
+/** A row changed between a read and the lock on it. */
 export class WriteConflictError extends Error {}
 
 /**
- * Runs `work` in a transaction, and again if it loses a race. ON CONFLICT arbitrates one index only, so two
- * concurrent upserts of a new row can still violate a second unique index.
+ * Repeats `work` when it loses a race. A unique violation is one, because ON CONFLICT arbitrates a single
+ * index, and two concurrent upserts of a new row can still collide on another.
  */
-export async function runRetriedTransaction<Result>(
+export async function retryOnConflict<Result>(work: () => Promise<Result>): Promise<Result> {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await work();
+    } catch (error) {
+      const isConflict = isUniqueViolation(error) || isConcurrencyFailure(error) || error instanceof WriteConflictError;
+      if (!isConflict || attempt === MAX_ATTEMPTS) throw error;
+    }
+  }
+}
+
+export function runRetriedTransaction<Result>(
   database: Database,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  for (let attempt = 1; ; attempt += 1) {
-    try {
-      return await database.transaction().execute(work);
-    } catch (error) {
-      if (
-        attempt === MAX_ATTEMPTS ||
-        !(isUniqueViolation(error) || isDeadlock(error) || error instanceof WriteConflictError)
-      )
-        throw error;
-    }
-  }
+  return retryOnConflict(() => database.transaction().execute(work));
 }

@@ -40,7 +40,7 @@ export function createLogger(level: string, stream?: DestinationStream): Fastify
       },
       hooks: { streamWrite: redactLine },
     },
-    stream ?? destination({ sync: false }),
+    stream ?? destination({ sync: false, minLength: 8192, periodicFlush: 100 }),
   );
 }
 

@@ -27,12 +27,17 @@ export function defineTask<Payload>(
   };
 }
 
-/** Serializes jobs for `buildJobInsert`. */
-export function serializeJobs<Payload>(job: Job<Payload>, payloads: readonly Payload[], delaySeconds = 0): string {
-  return JSON.stringify(payloads.map((payload) => ({ name: job.name, payload, delay: delaySeconds })));
+export interface QueuedJob {
+  name: string;
+  payload: unknown;
+  delay: number;
 }
 
-/** A SELECT that enqueues `serializedJobs`, for composition into a larger statement. */
+export function buildJobs<Payload>(job: Job<Payload>, payloads: readonly Payload[], delaySeconds = 0): QueuedJob[] {
+  return payloads.map((payload) => ({ name: job.name, payload, delay: delaySeconds }));
+}
+
+/** A SELECT that enqueues `serializedJobs`, a JSON array of QueuedJob, for composition into a larger statement. */
 export function buildJobInsert(serializedJobs: Expression<string>) {
   return sql`
     select count(*) from (
@@ -55,5 +60,5 @@ export async function enqueueJobs<Payload>(
   payloads: readonly Payload[],
   delaySeconds = 0,
 ): Promise<void> {
-  if (payloads.length > 0) await insertJobs(database, { jobs: serializeJobs(job, payloads, delaySeconds) });
+  if (payloads.length > 0) await insertJobs(database, { jobs: JSON.stringify(buildJobs(job, payloads, delaySeconds)) });
 }

@@ -4,6 +4,12 @@ begin
   raise exception 'table % is append-only', tg_table_name;
 end $$;
 
+-- Lets one statement undo itself when the rows that it was computed from have changed.
+create function assert_no_conflict(is_valid boolean, description text) returns void language plpgsql as $$
+begin
+  if not is_valid then raise serialization_failure using message = description; end if;
+end $$;
+
 create table businesses (
   id uuid primary key default gen_random_uuid(),
   name text not null,

@@ -52,7 +52,7 @@ create index invoices_unpaid on invoices (business_id, due_date, number) where o
 create index invoices_paid_by_due_date on invoices (business_id, due_date, number) where outstanding = 0;
 create index invoices_paid_by_gross on invoices (business_id, gross, number) where outstanding = 0;
 create index invoices_queried on invoices (business_id, due_date, number) where has_open_query;
-create index invoices_by_issue_date on invoices (business_id, issue_date, number);
+create index invoices_by_issue_date on invoices (business_id, issue_date, number) include (search_key);
 create index invoices_with_excess on invoices (business_id) where excess > 0;
 create index invoices_by_superseded_number on invoices (business_id, superseded_number) where superseded_number is not null;
 create index invoices_by_number_trigram on invoices using gin (business_id, search_key gin_trgm_ops);

@@ -3,7 +3,7 @@ import { ApiError } from '../../errors/apiError';
 import type { Database } from '../../database/schema';
 import type { Session } from '../../scope';
 import { reserveInvoices } from '../invoices/reservations';
-import { lockAvailableBalance } from '../ledger/accountLocks';
+import { getAccount } from '../ledger/accounts';
 import { buildSubmittedWrite, toFigureColumns } from '../payments/buildPayment';
 import { endPayments, notifyCreator, type PaymentContext } from '../payments/endPayments';
 import {
@@ -45,7 +45,7 @@ export async function approveOrder(
     const { quote } = requoteOrder(order);
     assertSignedTerms('approve', quote, input);
     if (payables) await reserveInvoices(payables, quote.payments);
-    const available = await lockAvailableBalance(transaction, session.businessId, order[0].sourceAccountId);
+    const { available } = await getAccount(transaction, session.businessId, order[0].sourceAccountId);
     assertSufficientFunds(available, quote.totalDebit);
 
     const figures = quote.payments.map(toFigureColumns);

@@ -8,6 +8,42 @@ export type InvoiceRow = Selectable<Schema['invoices']>;
 
 export const ZERO_PAID_PARTS = { paidCash: 0, paidDiscount: 0, paidElsewhere: 0, creditNoteTotal: 0, appliedCredit: 0 };
 
+/** Overwriting the properties of a copy is several times faster than adding them, which shows in the feed. */
+export const EMPTY_INVOICE_ROW: InvoiceRow = {
+  id: '',
+  businessId: '',
+  number: '',
+  issueDate: '',
+  dueDate: '',
+  currency: '',
+  contentHash: '',
+  net: 0,
+  vat: 0,
+  gross: 0,
+  prepaid: 0,
+  rounding: 0,
+  payableAmount: 0,
+  lineDiscount: 0,
+  paidCash: 0,
+  paidDiscount: 0,
+  paidElsewhere: 0,
+  creditNoteTotal: 0,
+  appliedCredit: 0,
+  outstanding: 0,
+  excess: 0,
+  missedDiscount: 0,
+  discountTiers: [],
+  collectionMethod: null,
+  discountDate: null,
+  lastDiscountDate: null,
+  missedOn: null,
+  supersededNumber: null,
+  supersededBy: null,
+  isVoided: false,
+  isCorrection: false,
+  hasOpenQuery: false,
+};
+
 export async function findInvoiceRows(
   database: Database,
   businessId: string,

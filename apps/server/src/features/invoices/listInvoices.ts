@@ -16,7 +16,7 @@ interface PageShape extends Required<Pick<InvoiceListInput, 'sortBy' | 'sortDire
 interface PageParameters {
   businessId: string;
   today: string;
-  pattern: string;
+  search: string;
   cursorValue: string | number | undefined;
   cursorNumber: string | undefined;
 }
@@ -44,24 +44,32 @@ export function buildTabCondition(tab: InvoiceTab, today: Expression<string>): R
   }
 }
 
-function buildPageQuery(database: Database, shape: PageShape, bindParameter: BindParameter<PageParameters>) {
-  const { sortBy, sortDirection } = shape;
-  const operator = sql.raw(sortDirection === 'asc' ? '>' : '<');
+/** The WHERE, ORDER BY and LIMIT clauses of a page. */
+function buildPageClauses(
+  shape: PageShape,
+  condition: RawBuilder<boolean>,
+  bindParameter: BindParameter<PageParameters>,
+) {
+  const sortKey = sql.ref(shape.sortBy);
+  const direction = sql.raw(shape.sortDirection);
+  const isAfterCursor = sql`(${sortKey}, number) ${sql.raw(shape.sortDirection === 'asc' ? '>' : '<')} (${bindParameter('cursorValue')}, ${bindParameter('cursorNumber')})`;
+  return sql`
+    where business_id = ${bindParameter('businessId')} and ${condition} and ${shape.hasCursor ? isAfterCursor : sql`true`}
+    order by ${sortKey} ${direction}, number ${direction} limit ${sql.lit(PAGE_QUERY_LIMIT)}`;
+}
+
+/** The best plan depends on the term, so a search is not prepared. Its subquery can run on an index alone. */
+function searchInvoices(database: Database, shape: PageShape, parameters: PageParameters): Promise<SummaryRow[]> {
+  const bindParameter: BindParameter<PageParameters> = (name) => sql.val(parameters[name]);
+  const term = parameters.search.replace(/[\s\-_/.]/g, '');
+  // LIKE without a whole trigram would read the entire trigram index.
+  const matchesTerm = /[\p{L}\p{N}]{3}/u.test(term)
+    ? sql<boolean>`search_key like lower(${`%${term.replace(/[\\%]/g, '\\$&')}%`})`
+    : sql<boolean>`strpos(search_key, lower(${term})) > 0`;
+  const isOnPage = sql<boolean>`number = any(array(select number from invoices ${buildPageClauses(shape, matchesTerm, bindParameter)}))`;
   return selectSummaryRows(database)
-    .where('businessId', '=', bindParameter('businessId'))
-    .where(
-      shape.filter === 'search'
-        ? sql<boolean>`search_key like lower(${bindParameter('pattern')})`
-        : buildTabCondition(shape.filter, bindParameter('today')),
-    )
-    .$if(shape.hasCursor, (query) =>
-      query.where(
-        sql<boolean>`(${sql.ref(sortBy)}, number) ${operator} (${bindParameter('cursorValue')}, ${bindParameter('cursorNumber')})`,
-      ),
-    )
-    .orderBy(sortBy, sortDirection)
-    .orderBy('number', sortDirection)
-    .limit(sql.lit(PAGE_QUERY_LIMIT));
+    .modifyEnd(buildPageClauses(shape, isOnPage, bindParameter))
+    .execute();
 }
 
 const preparedPageQueries = new Map<
@@ -70,13 +78,15 @@ const preparedPageQueries = new Map<
 >();
 
 function selectPage(database: Database, shape: PageShape, parameters: PageParameters): Promise<SummaryRow[]> {
-  // The best plan for a search depends on the pattern, so a search is not prepared.
-  if (shape.filter === 'search') return buildPageQuery(database, shape, (name) => sql.val(parameters[name])).execute();
+  const { filter } = shape;
+  if (filter === 'search') return searchInvoices(database, shape, parameters);
   const key = Object.values(shape).join();
   const runQuery =
     preparedPageQueries.get(key) ??
     definePreparedQuery((builder, bindParameter: BindParameter<PageParameters>) =>
-      buildPageQuery(builder, shape, bindParameter),
+      selectSummaryRows(builder).modifyEnd(
+        buildPageClauses(shape, buildTabCondition(filter, bindParameter('today')), bindParameter),
+      ),
     );
   preparedPageQueries.set(key, runQuery);
   return runQuery(database, parameters);
@@ -91,11 +101,10 @@ export async function listInvoices(
   const sortBy = input.sortBy ?? (filter === 'paid' || filter === 'search' ? 'issueDate' : 'dueDate');
   const sortDirection = input.sortDirection ?? (sortBy === 'issueDate' ? 'desc' : 'asc');
   const key = decodeCursor(input.cursor, v.tuple([sortValueSchemas[sortBy], invoiceNumberSchema]));
-  const pattern = `%${input.search.replace(/[\s\-_/.]/g, '').replace(/[\\%]/g, '\\$&')}%`;
   const rows = await selectPage(
     database,
     { filter, sortBy, sortDirection, hasCursor: key !== undefined },
-    { businessId, today, pattern, cursorValue: key?.[0], cursorNumber: key?.[1] },
+    { businessId, today, search: input.search, cursorValue: key?.[0], cursorNumber: key?.[1] },
   );
   return createPage(
     rows,

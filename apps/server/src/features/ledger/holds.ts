@@ -12,7 +12,7 @@ export interface Hold {
   amount: number;
 }
 
-/** WITH-clause members that create `serializedHolds`, a JSON array of Hold. The caller has locked the accounts. */
+/** WITH-clause members that create `serializedHolds`, a JSON array of Hold. Select ASSERT_HOLDS_COVERED with them. */
 export function buildHoldCreation(serializedHolds: Expression<string>, now: Expression<Date>) {
   return sql`
     created_holds as (
@@ -21,9 +21,17 @@ export function buildHoldCreation(serializedHolds: Expression<string>, now: Expr
     ), held_accounts as (
       update accounts
       set held = held + (select sum(amount) from created_holds where account_id = accounts.id), updated_at = ${now}
-      where id = any(array(select account_id from created_holds))
+      where id = any(array(
+        select id from accounts where id = any(array(select account_id from created_holds))
+        order by id for no key update
+      ))
+      returning held <= booked as is_covered
     )`;
 }
+
+/** Raises a conflict when a concurrent change has taken the funds that the caller checked. */
+export const ASSERT_HOLDS_COVERED = sql`
+  (select assert_no_conflict(bool_and(is_covered), 'the balance changed concurrently') from held_accounts)`;
 
 type HoldOutcome = 'posted' | 'voided';
 

@@ -34,6 +34,14 @@ export type Delivery = v.InferOutput<typeof deliverySchema>;
 
 export const sendNotificationJob: Job<Delivery> = { name: 'send_notification', payloadSchema: deliverySchema };
 
+export function buildDeliveries(
+  businessId: string,
+  userIds: readonly string[],
+  notification: Notification,
+): Delivery[] {
+  return [...new Set(userIds)].map((userId) => ({ businessId, userId, notification, attemptNumber: 1 }));
+}
+
 /** Enqueues one job per recipient. Pass the transaction of the event, so that the jobs commit with it. */
 export function notifyUsers(
   transaction: Database,
@@ -41,6 +49,5 @@ export function notifyUsers(
   userIds: readonly string[],
   notification: Notification,
 ): Promise<void> {
-  const deliveries = [...new Set(userIds)].map((userId) => ({ businessId, userId, notification, attemptNumber: 1 }));
-  return enqueueJobs(transaction, sendNotificationJob, deliveries);
+  return enqueueJobs(transaction, sendNotificationJob, buildDeliveries(businessId, userIds, notification));
 }

@@ -34,14 +34,13 @@ export async function listPayees(database: Database, session: Session): Promise<
 
 const DESTINATION_COLUMNS = ['name', 'iban', 'accountNumber', 'bic', 'clearingCode', 'town', 'country'] as const;
 
-/** An expression that reads payees, of several users if need be, and blocks their deletion. */
-export function buildPayeeLock(database: Database, payeeIds: Expression<string[]>) {
+/** An expression that reads payees, of several users if need be. `getOwnPayee` checks the owner. */
+export function buildPayeeRead(database: Database, payeeIds: Expression<string[]>) {
   const query = database
     .selectFrom('payees')
     .selectAll()
     .where('id', '=', matchAnyParameter(payeeIds))
-    .where('deletedAt', 'is', null)
-    .forKeyShare();
+    .where('deletedAt', 'is', null);
   return aggregateRows(query, ['id', 'userId', ...DESTINATION_COLUMNS]);
 }
 
@@ -108,7 +107,7 @@ export async function savePayee(
   });
 }
 
-/** Waits for submissions that are using the payee, so that the caller can then look for pending payments. */
+/** Waits for payments that are being written for the payee, so that the caller can then look for pending payments. */
 export async function markPayeeDeleted(transaction: Transaction, session: Session, payeeId: string): Promise<void> {
   const { businessId, user, now } = session;
   const payee = await selectOwnPayees(transaction, session)

@@ -9,20 +9,20 @@ import {
   type PaymentQuote,
 } from '@bank/domain';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
-import type { Transaction } from '../../database/schema';
+import type { Database } from '../../database/schema';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors/apiError';
+import { buildJobs, type QueuedJob } from '../../jobs/jobs';
 import type { Session } from '../../scope';
 import { listRates } from '../exchangeRates/rates';
-import { lockPayables } from '../invoices/payables';
+import type { Payables } from '../invoices/payables';
 import { reserveInvoices } from '../invoices/reservations';
-import { buildAccountLock, getAvailableBalance } from '../ledger/accountLocks';
-import { notifyUsers } from '../notifications/notifyUsers';
-import { buildPayeeLock, getOwnPayee } from '../payees/payees';
+import { buildBalanceRead, getAvailableBalance } from '../ledger/balances';
+import { buildDeliveries, sendNotificationJob } from '../notifications/notifyUsers';
+import { buildPayeeRead, getOwnPayee } from '../payees/payees';
 import { buildSubmissionWrites } from './buildSubmissionWrites';
 import { assertSignedTerms, assertSufficientFunds } from './guards';
 import {
-  assertNoConcurrentAcceptance,
   buildExistingOrderRead,
   findFirstResult,
   toSubmissionResult,
@@ -32,55 +32,51 @@ import {
 import { listApprovers, loadInvoiceSubject, quoteOrder } from './quoteOrder';
 import { insertPayments, type NewPayment, type PaymentWrite } from './writePayments';
 
-type BatchKeys = Record<'businessIds' | 'accountIds' | 'payeeIds' | 'orderIds', string[]>;
+type BatchKeys = Record<'accountIds' | 'payeeIds' | 'orderIds', string[]>;
 
-const lockBatchRecords = definePreparedQuery((database, bindParameter: BindParameter<BatchKeys>) =>
+const selectBatchRecords = definePreparedQuery((database, bindParameter: BindParameter<BatchKeys>) =>
   database.selectNoFrom([
-    buildPayeeLock(database, bindParameter('payeeIds')).as('payees'),
-    buildAccountLock(database, bindParameter('businessIds'), bindParameter('accountIds')).as('balances'),
+    buildPayeeRead(database, bindParameter('payeeIds')).as('payees'),
+    buildBalanceRead(database, bindParameter('accountIds')).as('balances'),
     buildExistingOrderRead(database, bindParameter('orderIds')).as('existingOrders'),
   ]),
 );
 
-async function requestApproval(
-  transaction: Transaction,
+async function buildApprovalJobs(
+  database: Database,
   { businessId, user }: Session,
-  orderId: string,
-  amount: Money,
-  recipientName: string,
-): Promise<void> {
-  const approverIds = (await listApprovers(transaction, businessId, user.id)).map(({ id }) => id);
+  order: { orderId: string; amount: Money; recipientName: string },
+): Promise<QueuedJob[]> {
+  const approverIds = (await listApprovers(database, businessId, user.id)).map(({ id }) => id);
   if (approverIds.length === 0)
-    throw new ApiError('NO_APPROVER', `orderId ${orderId} needs approval, and the business has no other approver`);
-  await notifyUsers(transaction, businessId, approverIds, {
-    kind: 'approval_needed',
-    orderId,
-    amount,
-    creatorName: user.displayName,
-    recipientName,
-  });
+    throw new ApiError(
+      'NO_APPROVER',
+      `orderId ${order.orderId} needs approval, and the business has no other approver`,
+    );
+  const notification = { kind: 'approval_needed' as const, creatorName: user.displayName, ...order };
+  return buildJobs(sendNotificationJob, buildDeliveries(businessId, approverIds, notification));
 }
 
 /**
- * Accepts or refuses each submission on its own, in order, and writes the accepted ones in one statement.
- * A batch is any number of transfers, of any businesses, or a single invoice order.
+ * Accepts or refuses each submission on its own, from one snapshot, and writes the accepted ones in one
+ * statement, which raises a conflict if the snapshot no longer holds. A batch is any number of transfers, of
+ * any businesses, or a single invoice order with its `payables`.
  */
 export async function acceptSubmissions(
-  { config, clock }: Pick<Dependencies, 'config' | 'clock'>,
-  transaction: Transaction,
+  dependencies: Pick<Dependencies, 'config' | 'clock' | 'database'>,
   submissions: readonly Submission[],
+  payables?: Payables,
 ): Promise<(SubmissionResult | ApiError)[]> {
-  const invoiceSubmission = submissions.find(({ input }) => input.instruction.kind !== 'transfer');
-  const payables = invoiceSubmission && (await lockPayables(transaction, invoiceSubmission.session));
-  const [records] = await lockBatchRecords(transaction, {
-    businessIds: submissions.map(({ session }) => session.businessId),
+  const { config, clock } = dependencies;
+  const database = payables?.transaction ?? dependencies.database;
+  const [records] = await selectBatchRecords(database, {
     accountIds: submissions.map(({ input }) => input.instruction.sourceAccountId),
     payeeIds: submissions.flatMap(({ input: { instruction } }) =>
       instruction.kind === 'transfer' ? instruction.payeeId : [],
     ),
     orderIds: submissions.map(({ input }) => input.orderId),
   });
-  assert(records, 'lockBatchRecords returned no row');
+  assert(records, 'selectBatchRecords returned no row');
   const { payees, balances } = records;
   const existingOrders: ExistingOrder[] = records.existingOrders;
   const remainingFunds = new Map<string, Money>();
@@ -92,15 +88,15 @@ export async function acceptSubmissions(
     const { session, input } = submission;
     const { orderId, instruction } = input;
     const { sourceAccountId } = instruction;
-    const lockedBalance = getAvailableBalance(balances, session.businessId, sourceAccountId);
-    const available = remainingFunds.get(sourceAccountId) ?? lockedBalance;
+    const storedBalance = getAvailableBalance(balances, session.businessId, sourceAccountId);
+    const available = remainingFunds.get(sourceAccountId) ?? storedBalance;
     const isTransfer = instruction.kind === 'transfer';
     const subject = isTransfer
       ? { destination: getOwnPayee(payees, session.user.id, instruction.payeeId), invoices: [] }
-      : await loadInvoiceSubject(transaction, session, instruction.items);
+      : await loadInvoiceSubject(database, session, instruction.items);
     const currency = isTransfer ? instruction.amount.currency : subject.invoices[0]?.outstanding.currency;
     if (rates.length === 0 && (currency !== BASE_CURRENCY || available.currency !== BASE_CURRENCY))
-      rates = await listRates(transaction);
+      rates = await listRates(database);
 
     const quote = quoteOrder(instruction, subject, {
       orderId,
@@ -113,9 +109,10 @@ export async function acceptSubmissions(
 
     assertSufficientFunds(available, quote.totalDebit);
     const needsApproval = isApprovalRequired(session.user, quote.total, rates);
-    if (needsApproval) await requestApproval(transaction, session, orderId, quote.total, subject.destination.name);
+    const order = { orderId, amount: quote.total, recipientName: subject.destination.name };
+    const approvalJobs = needsApproval ? await buildApprovalJobs(database, session, order) : null;
 
-    const orderWrites = buildSubmissionWrites(submission, quote, needsApproval);
+    const orderWrites = buildSubmissionWrites(submission, quote, approvalJobs);
     if (orderWrites[0]?.createsHold) remainingFunds.set(sourceAccountId, subtractMoney(available, quote.totalDebit));
     writes.push(...orderWrites);
     // A duplicate later in this batch must see the first result too.
@@ -133,12 +130,10 @@ export async function acceptSubmissions(
       results.push(error);
     }
   }
-  await assertNoConcurrentAcceptance(
-    transaction,
-    submissions.filter((_, index) => results[index] instanceof ApiError),
-  );
+  // A common order keeps two batches with the same duplicates from deadlocking.
+  writes.sort(({ payment: left }, { payment: right }) => left.orderId.localeCompare(right.orderId));
   await insertPayments(
-    transaction,
+    database,
     clock.getNow(),
     writes,
     submissions.map(({ input }) => input.attemptId),

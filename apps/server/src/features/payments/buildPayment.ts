@@ -6,8 +6,9 @@ import {
   type PaymentInstruction,
   type PaymentTerms,
 } from '@bank/domain';
+import { buildJobs } from '../../jobs/jobs';
 import type { BusinessScope } from '../../scope';
-import { getEarliestRetryTime } from './jobs';
+import { dispatchJob, getEarliestRetryTime } from './jobs';
 import type { NewPayment, PaymentWrite } from './writePayments';
 
 export function toFigureColumns({ amount, debit, allocations, executionDate }: PaymentTerms) {
@@ -65,6 +66,6 @@ export function buildSubmittedWrite<Payment extends NewPayment>(
   return {
     payment: { ...payment, status: 'submitted', isScheduled: !isDue, nextAttemptAt },
     createsHold: isDue,
-    enqueuesDispatch: isDue,
+    jobs: isDue ? buildJobs(dispatchJob, [{ paymentId: payment.id }]) : [],
   };
 }

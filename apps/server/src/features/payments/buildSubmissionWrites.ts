@@ -1,4 +1,5 @@
 import { MAX_INVOICES_PER_PAYMENT, type PaymentInstruction, type PaymentQuote } from '@bank/domain';
+import type { QueuedJob } from '../../jobs/jobs';
 import { buildPayment, buildSubmittedWrite } from './buildPayment';
 import { getSignatureEvidence } from './guards';
 import type { Submission } from './idempotency';
@@ -12,11 +13,13 @@ function sliceInstruction(instruction: PaymentInstruction, index: number): Payme
   return { ...instruction, kind: 'invoices', items };
 }
 
+/** `approvalJobs` notify the approvers, and are null when the order needs no approval. */
 export function buildSubmissionWrites(
   { session, input, contentHash }: Submission,
   quote: PaymentQuote,
-  needsApproval: boolean,
+  approvalJobs: QueuedJob[] | null,
 ): PaymentWrite<NewPayment>[] {
+  const needsApproval = approvalJobs !== null;
   const userId = session.user.id;
   return quote.payments.map((terms, index) => {
     const payment = buildPayment(session, terms, {
@@ -28,7 +31,9 @@ export function buildSubmissionWrites(
     payment.contentHash = contentHash;
     payment.isApprovalRequired = needsApproval;
     payment.fxRate = quote.conversion?.rate ?? null;
-    const write = needsApproval ? { payment } : buildSubmittedWrite(session, payment);
+    const write: PaymentWrite<NewPayment> = needsApproval
+      ? { payment, jobs: index === 0 ? approvalJobs : [] }
+      : buildSubmittedWrite(session, payment);
     const details = index === 0 ? getSignatureEvidence(session, input) : { orderId: input.orderId };
     write.event = createPaymentEvent(session, payment.id, needsApproval ? 'sent_for_approval' : 'submitted', {
       userId,

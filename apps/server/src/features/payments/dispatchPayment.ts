@@ -5,7 +5,6 @@ import type { ProcessorPayment, ProcessorResult } from '../../ports/paymentProce
 import { getBusiness } from '../businesses/businesses';
 import { listRates } from '../exchangeRates/rates';
 import { setAllocationStatus } from '../invoices/reservations';
-import { lockAvailableBalance } from '../ledger/accountLocks';
 import { getAccount } from '../ledger/accounts';
 import { applyProcessorUpdate } from './applyResult';
 import { failPayment, type PaymentContext } from './endPayments';
@@ -40,11 +39,8 @@ async function beginAttempt(context: PaymentContext, storedPayment: PaymentRow):
 
   const duePayment = isScheduled ? await refreshEstimate(context, storedPayment) : storedPayment;
   const { debit } = toPaymentTerms(duePayment);
-  const { businessId, sourceAccountId: accountId } = duePayment;
-  const available = isScheduled
-    ? await lockAvailableBalance(transaction, businessId, accountId)
-    : addMoney((await getAccount(transaction, businessId, accountId)).available, debit);
-  if (!hasSufficientFunds(available, debit)) {
+  const { available } = await getAccount(transaction, scope.businessId, duePayment.sourceAccountId);
+  if (!hasSufficientFunds(isScheduled ? available : addMoney(available, debit), debit)) {
     await failPayment(context, duePayment, 'insufficient_funds');
     return null;
   }

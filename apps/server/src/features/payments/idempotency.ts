@@ -1,7 +1,6 @@
 import type { SubmissionResult } from '@bank/contract';
-import { sql, type Expression } from 'kysely';
+import type { Expression } from 'kysely';
 import { aggregateRows, matchAnyParameter } from '../../database/expressions';
-import { WriteConflictError } from '../../database/retry';
 import type { Database } from '../../database/schema';
 import { ApiError } from '../../errors/apiError';
 import type { Session } from '../../scope';
@@ -32,12 +31,11 @@ const ORDER_COLUMNS = [
 ] as const;
 
 /** Reads by id alone, because an id that another business uses is taken too. */
-function selectOrders(database: Database, orderIds: Expression<string[]>) {
-  return database.selectFrom('payments').select(ORDER_COLUMNS).where('id', '=', matchAnyParameter(orderIds));
-}
-
 export function buildExistingOrderRead(database: Database, orderIds: Expression<string[]>) {
-  return aggregateRows(selectOrders(database, orderIds), ORDER_COLUMNS);
+  return aggregateRows(
+    database.selectFrom('payments').select(ORDER_COLUMNS).where('id', '=', matchAnyParameter(orderIds)),
+    ORDER_COLUMNS,
+  );
 }
 
 export function toSubmissionResult(orderId: string, needsApproval: boolean): SubmissionResult {
@@ -59,20 +57,4 @@ export function findFirstResult(
     throw new ApiError('SUBMISSION_ABANDONED', `attemptId ${input.attemptId} was resolved as not accepted`);
   }
   return null;
-}
-
-/**
- * The existing orders were read before the account lock was granted. A submission may therefore have been
- * refused for funds that its own duplicate took meanwhile, in which case the transaction starts again.
- */
-export async function assertNoConcurrentAcceptance(
-  database: Database,
-  refusedSubmissions: readonly Submission[],
-): Promise<void> {
-  if (refusedSubmissions.length === 0) return;
-  const orders = await selectOrders(database, sql.val(refusedSubmissions.map(({ input }) => input.orderId))).execute();
-  const accepted = orders.find((order) =>
-    refusedSubmissions.some(({ contentHash }) => contentHash === order.contentHash),
-  );
-  if (accepted) throw new WriteConflictError(`orderId ${accepted.id} was accepted concurrently`);
 }

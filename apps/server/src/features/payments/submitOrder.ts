@@ -3,26 +3,34 @@ import type { SubmissionResult } from '@bank/contract';
 import { ApiError } from '../../errors/apiError';
 import { hashContent } from '../../input/contentHash';
 import { defineBatchedOperation } from '../../database/batchQueue';
-import { runRetriedTransaction } from '../../database/retry';
+import { retryOnConflict, runRetriedTransaction } from '../../database/retry';
 import type { Dependencies } from '../../dependencies';
 import type { Session } from '../../scope';
+import { lockPayables } from '../invoices/payables';
 import { acceptSubmissions } from './acceptSubmissions';
 import { assertValidSignature } from './guards';
 import type { Submission, SubmissionInput } from './idempotency';
 
 type SubmitDependencies = Pick<Dependencies, 'database' | 'config' | 'clock'>;
 
-function commitSubmissions(
-  dependencies: SubmitDependencies,
-  submissions: Submission[],
-): Promise<(SubmissionResult | ApiError)[]> {
-  return runRetriedTransaction(dependencies.database, (transaction) =>
-    acceptSubmissions(dependencies, transaction, submissions),
-  );
-}
+/** Concurrent transfers share one read and one write, and so one account lock and one commit. */
+const commitTransfer = defineBatchedOperation(
+  (dependencies: SubmitDependencies, submissions: Submission[]) =>
+    retryOnConflict(() => acceptSubmissions(dependencies, submissions)),
+  { concurrency: 2 },
+);
 
-/** Concurrent transfers share one transaction, and so one account lock and one commit. */
-const commitTransfer = defineBatchedOperation(commitSubmissions, { concurrency: 2 });
+/** An invoice order runs alone, because it may have to wait for its business's feed. */
+async function commitInvoiceOrder(
+  dependencies: SubmitDependencies,
+  submission: Submission,
+): Promise<SubmissionResult | ApiError> {
+  const [result] = await runRetriedTransaction(dependencies.database, async (transaction) =>
+    acceptSubmissions(dependencies, [submission], await lockPayables(transaction, submission.session)),
+  );
+  assert(result, `orderId ${submission.input.orderId} has no result`);
+  return result;
+}
 
 export async function submitOrder(
   dependencies: SubmitDependencies,
@@ -31,13 +39,8 @@ export async function submitOrder(
 ): Promise<SubmissionResult> {
   await assertValidSignature(session, input);
   const contentHash = hashContent([session.user.id, input.orderId, input.instruction, input.signedPayload]);
-  const submission = { session, input, contentHash };
-  // An invoice order runs alone, because it may have to wait for its business's feed.
-  const [result] =
-    input.instruction.kind === 'transfer'
-      ? [await commitTransfer(dependencies, submission)]
-      : await commitSubmissions(dependencies, [submission]);
-  assert(result, `orderId ${input.orderId} has no result`);
+  const commitOrder = input.instruction.kind === 'transfer' ? commitTransfer : commitInvoiceOrder;
+  const result = await commitOrder(dependencies, { session, input, contentHash });
   if (result instanceof ApiError) throw result;
   return result;
 }

@@ -2,12 +2,10 @@ import { sql, type RawBuilder } from 'kysely';
 import { buildBulkInsert, buildOverwriteList, buildRecordset } from '../../database/bulkWrite';
 import { matchAnyParameter } from '../../database/expressions';
 import { definePreparedQuery, type BindParameter } from '../../database/preparedQuery';
-import { WriteConflictError } from '../../database/retry';
-import type { Transaction } from '../../database/schema';
-import { buildJobInsert, serializeJobs } from '../../jobs/jobs';
+import type { Database } from '../../database/schema';
+import { buildJobInsert, type QueuedJob } from '../../jobs/jobs';
 import { buildAuditInsert, type AuditEvent } from '../audit/auditEvents';
-import { buildHoldCreation, type Hold } from '../ledger/holds';
-import { dispatchJob } from './jobs';
+import { ASSERT_HOLDS_COVERED, buildHoldCreation, type Hold } from '../ledger/holds';
 import type { PaymentRow } from './paymentRows';
 
 const stateColumns = {
@@ -64,9 +62,10 @@ export type NewPayment = Pick<PaymentRow, keyof typeof insertedColumns>;
 export interface PaymentWrite<Payment = PaymentRow> {
   payment: Payment;
   event?: AuditEvent;
-  /** Holds the debit. The caller has locked the account and checked its funds. */
+  /** Holds the debit. The caller has checked the funds. */
   createsHold?: boolean;
-  enqueuesDispatch?: boolean;
+
+  jobs?: QueuedJob[];
 }
 
 type WriteParameters = Record<'payments' | 'holds' | 'events' | 'jobs', string> & {
@@ -75,18 +74,24 @@ type WriteParameters = Record<'payments' | 'holds' | 'events' | 'jobs', string> 
   paymentIds: string[];
 };
 
+/** The statement is atomic by itself. It evaluates the holds last, to keep the account locks short. */
 function defineWrite<Payment extends NewPayment>(
   buildPaymentStatement: (bindParameter: BindParameter<WriteParameters>) => RawBuilder<unknown>,
 ) {
   const runStatement = definePreparedQuery(
-    (_database, bindParameter: BindParameter<WriteParameters>) => sql<{ rowCount: number }>`
+    (_database, bindParameter: BindParameter<WriteParameters>) => sql`
       with written as (${buildPaymentStatement(bindParameter)} returning 1),
         ${buildHoldCreation(bindParameter('holds'), bindParameter('now'))},
         events as (${buildAuditInsert(bindParameter('events'))})
-      select (select count(*) from written) as row_count, (${buildJobInsert(bindParameter('jobs'))}) as job_count`,
+      select
+        assert_no_conflict(
+          (select count(*) from written) = cardinality(${bindParameter('paymentIds')}::uuid[]), 'a payment changed concurrently'
+        ),
+        (${buildJobInsert(bindParameter('jobs'))}),
+        ${ASSERT_HOLDS_COVERED}`,
   );
   return async (
-    transaction: Transaction,
+    database: Database,
     now: Date,
     writes: readonly PaymentWrite<Payment>[],
     attemptIds: readonly string[] = [],
@@ -95,20 +100,15 @@ function defineWrite<Payment extends NewPayment>(
     const holds = writes.flatMap(({ payment: { id, businessId, sourceAccountId, debit }, createsHold }): Hold[] =>
       createsHold ? [{ paymentId: id, businessId, accountId: sourceAccountId, amount: debit ?? 0 }] : [],
     );
-    const [result] = await runStatement(transaction, {
+    await runStatement(database, {
       payments: JSON.stringify(writes.map(({ payment }) => payment)),
       holds: JSON.stringify(holds),
       events: JSON.stringify(writes.flatMap(({ event }) => event ?? [])),
-      jobs: serializeJobs(
-        dispatchJob,
-        writes.flatMap(({ payment, enqueuesDispatch }) => (enqueuesDispatch ? { paymentId: payment.id } : [])),
-      ),
+      jobs: JSON.stringify(writes.flatMap(({ jobs = [] }) => jobs)),
       now,
       attemptIds,
       paymentIds: writes.map(({ payment }) => payment.id),
     });
-    if (result?.rowCount !== writes.length)
-      throw new WriteConflictError(`wrote ${result?.rowCount ?? 0} of ${writes.length} payments`);
   };
 }
 

@@ -7,7 +7,7 @@ import { applyCorrections } from '../invoices/corrections';
 import { unwindUncoveredCredit } from '../invoices/creditApplications';
 import { findCreditNotes, saveCreditNotes, type CreditNote } from '../invoices/creditNotes';
 import { saveInvoicesWithContent, type InvoiceContent } from '../invoices/invoiceContents';
-import { findInvoiceRows, ZERO_PAID_PARTS, type InvoiceRow } from '../invoices/invoiceRows';
+import { EMPTY_INVOICE_ROW, findInvoiceRows, type InvoiceRow } from '../invoices/invoiceRows';
 import { saveOriginalDocuments, type OriginalDocument, type OriginalDocumentRow } from '../invoices/originalDocuments';
 import type { Payables } from '../invoices/payables';
 import { findReservations } from '../invoices/reservations';
@@ -22,19 +22,6 @@ export interface ValidEntry {
 }
 
 type NormalizedInvoice = Extract<NormalizedRecord, { documentType: 'invoice' }>;
-
-const NEW_INVOICE_STATE = {
-  ...ZERO_PAID_PARTS,
-  outstanding: 0,
-  excess: 0,
-  discountDate: null,
-  lastDiscountDate: null,
-  missedDiscount: 0,
-  missedOn: null,
-  isVoided: false,
-  hasOpenQuery: false,
-  supersededBy: null,
-};
 
 async function assertUpdateAllowed(
   payables: Payables,
@@ -69,14 +56,18 @@ function buildInvoiceChange(
   supplierAccounts: readonly SupplierAccount[],
 ) {
   const termDays = findSupplierAccount(supplierAccounts, values.currency)?.paymentTermDays ?? DEFAULT_PAYMENT_TERM_DAYS;
-  const after: InvoiceRow = {
-    ...(stored ?? { ...NEW_INVOICE_STATE, id: randomUUID(), businessId }),
-    ...values,
-    ...(stored && excludeRestatedPayments(values, stored)),
-    contentHash,
-    dueDate: values.dueDate ?? addDays(values.issueDate, termDays),
-    supersededNumber: stored?.supersededNumber ?? values.supersededNumber,
-  };
+  const after: InvoiceRow = Object.assign(
+    { ...(stored ?? EMPTY_INVOICE_ROW) },
+    values,
+    stored && excludeRestatedPayments(values, stored),
+    {
+      id: stored?.id ?? randomUUID(),
+      businessId,
+      contentHash,
+      dueDate: values.dueDate ?? addDays(values.issueDate, termDays),
+      supersededNumber: stored?.supersededNumber ?? values.supersededNumber,
+    },
+  );
   return { before: stored, after, content: { ...content, isDueDateAssumed: values.dueDate === null } };
 }
 
