@@ -114,4 +114,7 @@ test('a price rise opens a prefilled query, whose thread is answered, continued 
   await getButton(page, 'Close query').click();
   await getButton(page.getByRole('dialog'), 'Close query').click();
   await expect(page.getByRole('link', { name: 'Pay', exact: true })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await pressKeys(page, 'Escape');
+  await expect(getPanel(page, 'P-2')).toBeHidden();
 });

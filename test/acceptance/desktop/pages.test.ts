@@ -56,11 +56,16 @@ test('a page recovers from an error, and offline it stays readable but cannot pa
 }) => {
   const invoice = await issueInvoice(server, firm);
   const page = await openSignedInDesktop('/unknown');
-  await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: "This page doesn't exist" })).toBeVisible();
   const json = { defined: false, code: 'TOO_MANY_REQUESTS', status: 429, message: 'rate limit exceeded' };
-  await page.route('**/api/invoices?*', (route) => route.fulfill({ status: 429, json }));
+  await page.route(/\/api\/(invoices|accounts)(\?|$)/, (route) => route.fulfill({ status: 429, json }));
   await openSection(page, 'Invoices');
   await expect(page.getByText("This didn't load")).toBeVisible();
+  await page.getByRole('link', { name: 'Payment run' }).click();
+  await expect(page).toHaveTitle(/^Payment run/);
+  await expect(page.getByText("This didn't load")).toBeVisible();
+  await openSection(page, 'Invoices');
+  await expect(getButton(page, 'Try again')).toBeEnabled();
   await expectNoAxeViolations(page);
   await page.unrouteAll();
   await getButton(page, 'Try again').click();

@@ -27,8 +27,10 @@ test('an invoice payment prepared on the desktop is signed on the phone by typed
   ]);
   const phonePage = await openSignedInPhone(firm.owner);
   const page = await openSignedInDesktop('/invoices');
+  await page.setViewportSize({ width: 1024, height: 700 });
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await expect(page.getByText('2 selected · €1,480.00')).toBeVisible();
+  await expect(getRow(page, 'A-1').getByText('€20.00 discount ends tomorrow')).toBeInViewport({ ratio: 1 });
   await page.getByRole('link', { name: 'Pay selected' }).click();
 
   await getButton(page.getByRole('listitem').filter({ hasText: 'A-2' }), 'Pay part').click();
@@ -37,10 +39,13 @@ test('an invoice payment prepared on the desktop is signed on the phone by typed
   await expect(getButton(page, 'Review')).toBeDisabled();
   await expect(amountField).toHaveAttribute('aria-invalid', 'true');
   await amountField.fill('200,50');
+  await page.getByRole('link', { name: 'Home' }).click();
+  await getButton(page, 'Keep editing').click();
   await expect(page.getByText('€299.50 stays open')).toBeVisible();
   await expectNoAxeViolations(page);
   await getButton(page, 'Review').click();
   const code = await readDisplayedCode(page);
+  expect(await page.getByText('Draft saved').count()).toBe(0);
   await expectNoAxeViolations(page);
   expect(await firm.getBalances()).toEqual({ available: 10_000_000, booked: 10_000_000 });
 
@@ -76,6 +81,8 @@ test('an approver scans the rendered code, and the desktop follows the decision'
   await submitOrder(payerPhone, buildInvoiceOrder(firm, [await issueInvoice(server, firm, { gross: '6000.00' })]));
   const phonePage = await openSignedInPhone(firm.approver, { hasCameraAccess: true });
   const page = await openSignedInDesktop('/approvals', payerPhone);
+  const failedUrls = [];
+  page.on('response', (response) => response.status() >= 400 && failedUrls.push(response.url()));
   await getRow(page, '€6,000.00').click();
   await camera.showElement(getQrImage(page));
   await expectNoAxeViolations(page);
@@ -88,6 +95,7 @@ test('an approver scans the rendered code, and the desktop follows the decision'
   await expect(getPanel(page, 'Approval')).toContainText('The bank has confirmed the payment.');
   await expect(page.getByText('Nothing to approve')).toBeVisible();
   expect((await firm.getBalances()).booked).toBe(9_400_000);
+  expect(failedUrls).toEqual([]);
 });
 
 test('a payment run keeps the stated cash, accepts changes and goes to approval as one order', async ({

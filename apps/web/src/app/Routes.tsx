@@ -1,6 +1,6 @@
 import { useTranslation } from '@bank/client/i18n';
 import { Compass } from 'lucide-react';
-import { Suspense, useEffect } from 'react';
+import { useEffect } from 'react';
 import { Route, Switch } from 'wouter';
 import { HomePage } from '../features/home/HomePage';
 import { LinkButton } from '../ui/Button';
@@ -49,18 +49,16 @@ export function Routes() {
       {LAZY_ROUTES.map(({ path, LazyPage }) => (
         <Route key={path} path={path}>
           <ErrorBoundary>
-            <Suspense fallback={loadingPage}>
-              <LazyPage />
-            </Suspense>
+            <LazyPage fallback={loadingPage} />
           </ErrorBoundary>
         </Route>
       ))}
       <Route>
-        <Page title={t('desktop.notFound.title')}>
+        <Page title={t('common.notFound.title')}>
           <EmptyState
             icon={Compass}
-            title={t('desktop.notFound.message')}
-            action={<LinkButton href="/">{t('desktop.notFound.action')}</LinkButton>}
+            title={t('common.notFound.message')}
+            action={<LinkButton href="/">{t('common.notFound.action')}</LinkButton>}
           />
         </Page>
       </Route>

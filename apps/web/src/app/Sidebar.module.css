@@ -67,7 +67,7 @@
 
 .badge {
   min-width: 1.25rem;
-  padding: 2px 6px;
+  padding: 0.125rem 0.375rem;
   border-radius: var(--radius-pill);
   background: var(--color-accent);
   color: var(--color-on-accent);
@@ -98,9 +98,14 @@
     clip-path: inset(50%);
   }
 
+  .link {
+    min-height: 2.25rem;
+    padding-inline: 0.625rem;
+  }
+
   .badge {
     position: absolute;
-    top: 0;
-    right: 0;
+    top: -0.25rem;
+    right: -0.375rem;
   }
 }

@@ -1,19 +1,26 @@
-import { lazy, useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 
-/** Like React.lazy, but a preloaded component renders without suspending, which would delay it by up to 300 ms. */
+/** Like React.lazy, but without Suspense, which keeps its fallback on screen for at least 300 ms. */
 export function createLazyComponent(importComponent: () => Promise<ComponentType>) {
   let LoadedComponent: ComponentType | undefined;
 
-  async function loadComponent() {
-    LoadedComponent = await importComponent();
-    return { default: LoadedComponent };
+  async function loadComponent(): Promise<ComponentType> {
+    return (LoadedComponent ??= await importComponent());
   }
 
-  const SuspendingComponent = lazy(loadComponent);
-
-  function LazyComponent() {
-    const [Component] = useState(() => LoadedComponent ?? SuspendingComponent);
-    return <Component />;
+  function LazyComponent({ fallback }: { fallback?: ReactNode }) {
+    const [{ Component, error }, setResult] = useState<{ Component?: ComponentType; error?: Error }>({
+      Component: LoadedComponent,
+    });
+    useEffect(() => {
+      if (Component) return;
+      loadComponent().then(
+        (Component) => setResult({ Component }),
+        (cause: unknown) => setResult({ error: new Error('importComponent failed', { cause }) }),
+      );
+    }, [Component]);
+    if (error) throw error;
+    return Component ? <Component /> : fallback;
   }
 
   // A failed import is reported by the ErrorBoundary when the component renders.

@@ -76,10 +76,10 @@
 
 .switch {
   flex: none;
-  width: 40px;
-  height: 24px;
+  width: 2.5rem;
+  height: 1.5rem;
   margin: 0;
-  padding: 2px;
+  padding: calc(0.1875rem - 1px);
   border: 1px solid transparent;
   border-radius: var(--radius-pill);
   background: var(--color-control-border);
@@ -90,8 +90,8 @@
 .switch::before {
   content: '';
   display: block;
-  width: 18px;
-  border: 9px solid var(--color-on-accent);
+  width: 1.125rem;
+  border: 0.5625rem solid var(--color-on-accent);
   border-radius: 50%;
   transition: translate 0.12s;
 }
@@ -101,5 +101,5 @@
 }
 
 .switch:checked::before {
-  translate: 16px;
+  translate: 1rem;
 }

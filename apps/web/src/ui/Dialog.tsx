@@ -89,23 +89,26 @@ export function ConfirmDialog({
   );
 }
 
+export function DiscardDialog(props: Pick<ConfirmDialogProps, 'onConfirm' | 'onClose'>) {
+  const { t } = useTranslation();
+  return (
+    <ConfirmDialog
+      {...props}
+      title={t('ui.discard.title')}
+      message={t('ui.discard.message')}
+      confirmLabel={t('ui.discard.confirm')}
+      cancelLabel={t('ui.discard.cancel')}
+    />
+  );
+}
+
 /** Asks before typed text is discarded. */
 export function FormDialog({ hasChanges, onClose, ...dialogProps }: DialogProps & { hasChanges: boolean }) {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <Dialog {...dialogProps} onClose={hasChanges ? () => setIsConfirming(true) : onClose} />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('ui.discard.title')}
-          message={t('ui.discard.message')}
-          confirmLabel={t('ui.discard.confirm')}
-          cancelLabel={t('ui.discard.cancel')}
-          onConfirm={onClose}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      {isConfirming && <DiscardDialog onConfirm={onClose} onClose={() => setIsConfirming(false)} />}
     </>
   );
 }

@@ -34,6 +34,7 @@
   margin-inline: auto;
   padding-block: clamp(var(--space-lg), 8vh, 5rem);
   text-align: center;
+  text-wrap: balance;
 }
 
 .state[data-compact='true'] {

@@ -63,7 +63,7 @@ export function NoticeList({
 }
 
 interface EmptyStateProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   tone?: Tone;
   title: string;
   message?: string | null;
@@ -74,9 +74,11 @@ interface EmptyStateProps {
 export function EmptyState({ icon: Icon, tone = 'neutral', title, message, action, isCompact }: EmptyStateProps) {
   return (
     <div className={styles.state} data-compact={isCompact} role="status">
-      <div className={styles.stateIcon} data-tone={tone}>
-        <Icon size={24} />
-      </div>
+      {Icon && (
+        <div className={styles.stateIcon} data-tone={tone}>
+          <Icon size={24} />
+        </div>
+      )}
       <Text as="p" variant="heading">
         {title}
       </Text>

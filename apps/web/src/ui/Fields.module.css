@@ -91,10 +91,11 @@ textarea.control {
 
 .search {
   display: flex;
-  flex: 0 1 17rem;
+  flex: 1 1 17rem;
   align-items: center;
   gap: var(--space-sm);
   min-width: 0;
+  max-width: 20rem;
   min-height: 2.25rem;
   padding-inline: var(--space-md);
   border-radius: var(--radius-pill);
@@ -114,4 +115,5 @@ textarea.control {
   border: 0;
   outline: none;
   background: none;
+  text-overflow: ellipsis;
 }

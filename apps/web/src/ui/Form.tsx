@@ -1,8 +1,14 @@
 import type { ReactNode, SubmitEvent } from 'react';
 import { flushSync } from 'react-dom';
 
-/** `onSubmit` receives the `name` of the button and validates. The first invalid field then receives the focus. */
-export function Form({ onSubmit, children }: { onSubmit: (buttonName: string | null) => void; children: ReactNode }) {
+interface FormProps {
+  /** Receives the `name` of the button and validates. The first invalid field then receives the focus. */
+  onSubmit: (buttonName: string | null) => void;
+  onChange?: () => void;
+  children: ReactNode;
+}
+
+export function Form({ onSubmit, onChange, children }: FormProps) {
   function handleSubmit(event: SubmitEvent<HTMLFormElement>): void {
     event.preventDefault();
     const form = event.currentTarget;
@@ -13,7 +19,7 @@ export function Form({ onSubmit, children }: { onSubmit: (buttonName: string | n
   }
 
   return (
-    <form noValidate onSubmit={handleSubmit}>
+    <form noValidate onSubmit={handleSubmit} onChange={onChange}>
       {children}
     </form>
   );

@@ -56,19 +56,25 @@ export function SidePanel({ title, onClose, children }: { title: string; onClose
 
   useEffect(
     () => () => {
-      if (document.activeElement === document.body && opener instanceof HTMLElement) opener.focus();
+      if (document.activeElement !== document.body) return;
+      const hasOpener = opener instanceof HTMLElement && opener.isConnected && opener !== document.body;
+      (hasOpener ? opener : document.querySelector('h1'))?.focus();
     },
     [opener],
   );
 
+  // The focus may be in the table, or on the body after the focused button has been removed.
+  useEffect(() => {
+    function closeOnEscape({ key }: KeyboardEvent): void {
+      if (key === 'Escape' && !document.querySelector('dialog[open]')) onClose();
+    }
+
+    window.addEventListener('keydown', closeOnEscape);
+    return () => window.removeEventListener('keydown', closeOnEscape);
+  }, [onClose]);
+
   return (
-    <section
-      className={styles.panel}
-      aria-labelledby={headingId}
-      onKeyDown={(event) => {
-        if (event.key === 'Escape') onClose();
-      }}
-    >
+    <section className={styles.panel} aria-labelledby={headingId}>
       <div className={styles.panelHeader}>
         <Text as="h2" id={headingId} variant="title" tabIndex={-1}>
           {title}

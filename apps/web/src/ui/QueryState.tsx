@@ -44,7 +44,7 @@ export function QueryState<Data>({ query, isCompact, children }: QueryStateProps
   if (query.fetchStatus === 'paused') {
     return (
       <EmptyState
-        icon={WifiOff}
+        icon={isCompact ? undefined : WifiOff}
         title={t('ui.notCached.title')}
         message={t('ui.notCached.message')}
         isCompact={isCompact}
@@ -54,7 +54,7 @@ export function QueryState<Data>({ query, isCompact, children }: QueryStateProps
   if (errorMessage) {
     return (
       <EmptyState
-        icon={CircleAlert}
+        icon={isCompact ? undefined : CircleAlert}
         tone="danger"
         title={t('ui.loadFailed')}
         message={errorMessage}

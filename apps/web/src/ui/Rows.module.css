@@ -17,7 +17,7 @@ li.row {
 }
 
 .row > dt {
-  flex: 1 1 30%;
+  flex: 1 0 0;
   color: var(--color-text-muted);
 }
 
@@ -38,7 +38,7 @@ li.row {
 
 .leading {
   display: flex;
-  flex: 1 1 8rem;
+  flex: 1 1 7rem;
   flex-direction: column;
   align-items: start;
   min-width: 0;

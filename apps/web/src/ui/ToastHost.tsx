@@ -1,12 +1,11 @@
 import { CircleAlert, CircleCheck, Info } from 'lucide-react';
-import { useSyncExternalStore } from 'react';
 import styles from './Toast.module.css';
-import { getToast, subscribeToToasts } from './toastStore';
+import { useCurrentToast } from './toastStore';
 
 const ICONS = { success: <CircleCheck size={20} />, error: <CircleAlert size={20} />, info: <Info size={20} /> };
 
 export function ToastHost() {
-  const toast = useSyncExternalStore(subscribeToToasts, getToast);
+  const toast = useCurrentToast();
   return (
     <div className={styles.region} role="status">
       {toast && (

@@ -55,6 +55,27 @@ body {
   flex: none;
 }
 
+/* Icons grow with the browser's text size. */
+.lucide[width='14'] {
+  width: 0.875rem;
+  height: 0.875rem;
+}
+
+.lucide[width='16'] {
+  width: 1rem;
+  height: 1rem;
+}
+
+.lucide[width='20'] {
+  width: 1.25rem;
+  height: 1.25rem;
+}
+
+.lucide[width='24'] {
+  width: 1.5rem;
+  height: 1.5rem;
+}
+
 :where(:focus-visible) {
   outline: 2px solid var(--color-accent);
   outline-offset: 2px;

@@ -1,30 +1,19 @@
-interface Toast {
-  tone: 'success' | 'error' | 'info';
-  text: string;
-}
+import type { PlatformAdapters } from '@bank/client/session';
+import { create } from 'zustand';
+
+type Toast = Parameters<PlatformAdapters['showToast']>[0];
 
 const DURATIONS_MS: Record<Toast['tone'], number> = { success: 4000, info: 6000, error: 8000 };
 
-const listeners = new Set<() => void>();
-let currentToast: Toast | null = null;
+export const useCurrentToast = create<Toast | null>(() => null);
 let timer: number | undefined;
 
-function setToast(toast: Toast | null): void {
-  currentToast = toast;
-  for (const listener of listeners) listener();
+export function dismissToast(): void {
+  useCurrentToast.setState(null, true);
 }
 
 export function showToast(toast: Toast): void {
   window.clearTimeout(timer);
-  timer = window.setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
-  setToast(toast);
-}
-
-export function getToast(): Toast | null {
-  return currentToast;
-}
-
-export function subscribeToToasts(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+  timer = window.setTimeout(dismissToast, DURATIONS_MS[toast.tone]);
+  useCurrentToast.setState(toast, true);
 }

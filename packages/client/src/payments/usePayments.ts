@@ -30,7 +30,8 @@ export function useCancelPayment() {
   return useMutation(useApi().payments.cancelPayment.mutationOptions(useResultToasts(t('payments.cancel.done'))));
 }
 
-export function useSaveDraft() {
+/** With `isSilent`, only a failure shows a toast. */
+export function useSaveDraft({ isSilent = false } = {}) {
   const { t } = useTranslation();
   const toasts = useResultToasts(t('payments.drafts.saved'));
   const clearOrderForm = useClearOrderForm();
@@ -39,7 +40,7 @@ export function useSaveDraft() {
       ...toasts,
       onSuccess: () => {
         clearOrderForm();
-        toasts.onSuccess();
+        if (!isSilent) toasts.onSuccess();
       },
     }),
   );

@@ -1,5 +1,5 @@
-import { describeApproval, useApproval } from '@bank/client/approvals';
-import { describeOrderResult, useOrderPayments } from '@bank/client/payments';
+import { describeApproval, useDisplayedApproval } from '@bank/client/approvals';
+import { describeOrderResult } from '@bank/client/payments';
 import { usePresentation } from '@bank/client/presentation';
 import type { ApprovalDetail, PaymentSummary } from '@bank/contract';
 import { LinkButton } from '../../ui/Button';
@@ -20,8 +20,7 @@ interface ApprovalPanelProps {
 export function ApprovalPanel({ orderId, nextOrderId, onClose }: ApprovalPanelProps) {
   const presentation = usePresentation();
   const { t } = presentation;
-  const { query, isDecided } = useApproval(orderId);
-  const paymentsQuery = useOrderPayments(orderId);
+  const { paymentsQuery, approvalQuery, isDecided } = useDisplayedApproval(orderId);
 
   function renderPendingOrder(approval: ApprovalDetail) {
     const order = describeApproval(presentation, approval);
@@ -67,11 +66,11 @@ export function ApprovalPanel({ orderId, nextOrderId, onClose }: ApprovalPanelPr
 
   return (
     <SidePanel title={t('approvals.detailTitle')} onClose={onClose}>
-      {isDecided ? (
-        <QueryState query={paymentsQuery}>{renderDecidedOrder}</QueryState>
-      ) : (
-        <QueryState query={query}>{renderPendingOrder}</QueryState>
-      )}
+      <QueryState query={paymentsQuery}>
+        {(payments) =>
+          isDecided ? renderDecidedOrder(payments) : <QueryState query={approvalQuery}>{renderPendingOrder}</QueryState>
+        }
+      </QueryState>
     </SidePanel>
   );
 }

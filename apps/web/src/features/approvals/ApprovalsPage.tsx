@@ -26,14 +26,14 @@ export function ApprovalsPage() {
     },
     {
       header: t('payments.detail.title'),
-      width: 15.5,
-      hideOrder: 3,
+      width: 15,
+      hideOrder: 2,
       renderCell: (approval) => <Text tone="neutral">{describeApprovalOrigin(presentation, approval)}</Text>,
     },
     {
       header: t('desktop.columns.discount'),
       width: 10,
-      hideOrder: 2,
+      hideOrder: 3,
       renderCell: ({ discountAtRisk }) =>
         discountAtRisk && (
           <CellNote

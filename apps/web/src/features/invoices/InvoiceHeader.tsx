@@ -23,7 +23,6 @@ export function InvoiceHeader({
   const paymentBlock = usePaymentBlock();
   const { downloadPdf, isDownloading, blockReason } = useInvoicePdf(invoice.id);
   const payBlock = paymentBlock ?? (view.blockCode && getErrorMessage(view.blockCode));
-  const priceIncreaseCount = invoice.lines.filter(({ priceIncrease }) => priceIncrease).length;
   return (
     <Stack>
       <Stack gap={4}>
@@ -32,9 +31,7 @@ export function InvoiceHeader({
         <Inline gap={4}>
           <Chip {...view.status} />
           {view.discount && <Chip {...view.discount} />}
-          {priceIncreaseCount > 0 && (
-            <Chip tone="warning" label={t('invoices.lines.priceIncreaseCount', { count: priceIncreaseCount })} />
-          )}
+          {view.priceIncreases && <Chip {...view.priceIncreases} />}
         </Inline>
       </Stack>
       <Stack gap={8}>

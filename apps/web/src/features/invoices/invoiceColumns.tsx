@@ -4,23 +4,36 @@ import type { InvoiceListInput, InvoiceSummary } from '@bank/contract';
 import { AmountText } from '../../ui/AmountText';
 import type { Column } from '../../ui/table/columns';
 import { CellNote, Chip, Text } from '../../ui/Text';
+import styles from './invoiceColumns.module.css';
 
 export type InvoiceSortKey = NonNullable<InvoiceListInput['sortBy']>;
+
+function renderStatusCell(presentation: Presentation, invoice: InvoiceSummary) {
+  const { status, discount } = describeInvoiceRow(presentation, invoice);
+  // A discount on offer implies "Open", so it replaces that chip.
+  const showsStatus = !discount || invoice.status !== 'open';
+  return (
+    <div className={styles.status}>
+      {showsStatus && <Chip {...status} />}
+      {discount && <CellNote {...discount} />}
+    </div>
+  );
+}
 
 export function createInvoiceColumns(presentation: Presentation, isPaidTab: boolean) {
   const { t, format } = presentation;
   return compactItems<Column<InvoiceSummary, InvoiceSortKey>>([
     {
       header: t('invoices.invoice'),
-      width: 8,
+      width: 7.5,
       sortKey: 'number',
       renderCell: ({ number }) => <Text variant="strong">{number}</Text>,
     },
     {
-      header: t('invoices.status'),
-      width: 9.75,
+      header: t(isPaidTab ? 'invoices.status' : 'desktop.columns.statusAndDiscount'),
+      width: isPaidTab ? 9.75 : 12.25,
       hideOrder: 5,
-      renderCell: (invoice) => <Chip {...describeInvoiceRow(presentation, invoice).status} />,
+      renderCell: (invoice) => renderStatusCell(presentation, invoice),
     },
     {
       header: t('invoices.detail.issueDate'),
@@ -35,15 +48,6 @@ export function createInvoiceColumns(presentation: Presentation, isPaidTab: bool
       sortKey: 'dueDate',
       hideOrder: isPaidTab ? 1 : 4,
       renderCell: ({ dueDate }) => format.formatDate(dueDate),
-    },
-    !isPaidTab && {
-      header: t('payments.fields.discount'),
-      width: 12,
-      hideOrder: 3,
-      renderCell: (invoice) => {
-        const { discount } = describeInvoiceRow(presentation, invoice);
-        return discount && <CellNote {...discount} />;
-      },
     },
     {
       header: t('invoices.detail.gross'),

@@ -1,5 +1,5 @@
+import { useTranslation } from '@bank/client/i18n';
 import { usePaymentBlock } from '@bank/client/payments';
-import { usePresentation } from '@bank/client/presentation';
 import type { Payee } from '@bank/contract';
 import { formatIban } from '@bank/domain';
 import { DisabledReason, LinkButton } from '../../ui/Button';
@@ -18,7 +18,7 @@ export function PayeePanel({
   countryName: string | undefined;
   onClose: () => void;
 }) {
-  const { t } = usePresentation();
+  const { t } = useTranslation();
   const blockReason = usePaymentBlock();
   const values = { ...payee, iban: payee.iban && formatIban(payee.iban), country: countryName };
   const items = FIELD_NAMES.flatMap((name) => {

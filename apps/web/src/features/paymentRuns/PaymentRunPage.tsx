@@ -1,7 +1,7 @@
+import { getErrorCode } from '@bank/client/api';
 import { useTranslation } from '@bank/client/i18n';
 import { usePaymentRunForm } from '@bank/client/paymentRuns';
 import type { OrderTemplate } from '@bank/client/payments';
-import { usePresentation } from '@bank/client/presentation';
 import { ListChecks, RotateCcw } from 'lucide-react';
 import { Button } from '../../ui/Button';
 import { DateField } from '../../ui/DateField';
@@ -16,29 +16,24 @@ import { OrderFormPage } from '../payments/OrderFormPage';
 import { RunTable } from './RunTable';
 
 function PaymentRunForm(options: { currency: string | undefined; template: OrderTemplate | null }) {
-  const { t, format } = usePresentation();
+  const { t } = useTranslation();
   const form = usePaymentRunForm(options);
-  const { summary, rows } = form;
+  const { query, order, summary, rows } = form;
   return (
     <OrderForm
-      form={form}
-      isRecalculating={form.query.isPlaceholderData && form.query.isFetching}
+      form={{ order, errorCode: form.errorCode ?? (!order && query.error ? getErrorCode(query.error) : null) }}
+      hasChanges={form.hasChanges}
+      isRecalculating={!order && query.isFetching}
+      onSaved={form.rememberCashToKeep}
       total={summary?.total}
       caption={
         summary && (
           <>
-            {t('runs.selectedCount', {
-              selected: format.formatCount(summary.selectedRows.length),
-              total: format.formatCount(rows.length),
-            })}
-            {summary.discount.minorUnits > 0 && (
-              <>
-                <br />
-                <Text variant="strong" tone="positive">
-                  {t('runs.saves', { amount: format.formatMoney(summary.discount) })}
-                </Text>
-              </>
-            )}
+            {form.selectionLabel}
+            <br />
+            <Text variant="strong" tone="positive">
+              {form.savingLabel}
+            </Text>
           </>
         )
       }
@@ -67,6 +62,7 @@ function PaymentRunForm(options: { currency: string | undefined; template: Order
           value={form.cashToKeepText}
           error={form.cashToKeepError}
           onChange={form.setCashToKeepText}
+          onBlur={form.rememberCashToKeep}
         />
         <DateField
           label={t('runs.nextRunDate')}
@@ -76,7 +72,7 @@ function PaymentRunForm(options: { currency: string | undefined; template: Order
           onChange={form.setNextRunDate}
         />
       </FieldRow>
-      <QueryState query={form.query}>
+      <QueryState query={query}>
         {() =>
           rows.length === 0 ? (
             <EmptyState icon={ListChecks} title={t('runs.empty')} message={t('runs.emptyHint')} />

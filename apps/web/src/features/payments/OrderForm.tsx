@@ -1,10 +1,11 @@
 import { useErrorMessage, useTranslation } from '@bank/client/i18n';
 import { usePaymentBlock, useSaveDraft, type Order } from '@bank/client/payments';
 import type { Money } from '@bank/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useLocation } from 'wouter';
 import { AmountText } from '../../ui/AmountText';
 import { Button } from '../../ui/Button';
+import { DiscardGuard } from '../../ui/DiscardGuard';
 import { Form } from '../../ui/Form';
 import { SplitLayout, Stack } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
@@ -12,6 +13,8 @@ import { Text } from '../../ui/Text';
 interface OrderFormProps {
   /** An `order` with an `errorCode` can be saved as a draft, but not reviewed. */
   form: { order: Order | null; errorCode: string | null; validateForm?: () => unknown };
+  /** By default, true once any field has been edited. */
+  hasChanges?: boolean;
   isRecalculating?: boolean;
   total: Money | undefined;
   caption?: ReactNode;
@@ -23,6 +26,7 @@ interface OrderFormProps {
 /** Both buttons save a draft. Review then shows the code that opens the draft on the phone. */
 export function OrderForm({
   form,
+  hasChanges,
   isRecalculating = false,
   total,
   caption,
@@ -34,16 +38,19 @@ export function OrderForm({
   const getErrorMessage = useErrorMessage();
   const [, navigate] = useLocation();
   const saveDraft = useSaveDraft();
+  const saveForReview = useSaveDraft({ isSilent: true });
   const blockReason = usePaymentBlock();
+  const [hasEditedField, setHasEditedField] = useState(false);
   const { order, errorCode } = form;
-  const isBusy = saveDraft.isPending || isRecalculating;
+  const isBusy = saveDraft.isPending || saveForReview.isPending || isRecalculating;
   const reviewBlock = blockReason ?? (errorCode && getErrorMessage(errorCode));
 
   function submitForm(buttonName: string | null): void {
     form.validateForm?.();
     if (!order) return;
-    const nextPath = buttonName === 'saveDraft' ? '/payments?filter=drafts' : `/orders/${order.orderId}`;
-    saveDraft.mutate(order, {
+    const [mutation, nextPath] =
+      buttonName === 'saveDraft' ? [saveDraft, '/payments?filter=drafts'] : [saveForReview, `/orders/${order.orderId}`];
+    mutation.mutate(order, {
       onSuccess() {
         onSaved?.();
         // Going back to the form would start a second draft, so its history entry is replaced.
@@ -89,8 +96,11 @@ export function OrderForm({
   );
 
   return (
-    <Form onSubmit={submitForm}>
-      <SplitLayout summary={summaryCard}>{children}</SplitLayout>
-    </Form>
+    <>
+      <Form onSubmit={submitForm} onChange={() => setHasEditedField(true)}>
+        <SplitLayout summary={summaryCard}>{children}</SplitLayout>
+      </Form>
+      {(hasChanges ?? hasEditedField) && <DiscardGuard />}
+    </>
   );
 }

@@ -1,8 +1,9 @@
+import { useAccounts } from '@bank/client/accounts';
 import { useTranslation } from '@bank/client/i18n';
 import { useOrderTemplate, type OrderTemplate } from '@bank/client/payments';
 import { useProfile } from '@bank/client/session';
 import { Lock } from 'lucide-react';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Redirect, useSearchParams } from 'wouter';
 import { LinkButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/Feedback';
@@ -15,10 +16,11 @@ interface OrderFormPageProps {
   children: (template: OrderTemplate | null, searchParams: URLSearchParams) => ReactNode;
 }
 
-/** Loads the payment in the `templateId` parameter before it renders the form, which reads its options only once. */
+/** Loads the accounts and the payment in the `templateId` parameter first, because a form reads its options only once. */
 export function OrderFormPage({ title, cancelPath, children }: OrderFormPageProps) {
   const { t } = useTranslation();
   const { user } = useProfile();
+  const accountsQuery = useAccounts();
   const [searchParams] = useSearchParams();
   const templateId = searchParams.get('templateId') ?? undefined;
   const { query, template } = useOrderTemplate(templateId);
@@ -44,7 +46,9 @@ export function OrderFormPage({ title, cancelPath, children }: OrderFormPageProp
         </LinkButton>
       }
     >
-      <Fragment key={searchParams.toString()}>{renderContent()}</Fragment>
+      <QueryState key={searchParams.toString()} query={accountsQuery}>
+        {renderContent}
+      </QueryState>
     </Page>
   );
 }

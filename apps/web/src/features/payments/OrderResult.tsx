@@ -1,5 +1,12 @@
-import { describeOrderResult, describePaymentStatus, describePurpose } from '@bank/client/payments';
+import {
+  describeOrderResult,
+  describePaymentStatus,
+  describePurpose,
+  getPaymentActions,
+  usePaymentDescription,
+} from '@bank/client/payments';
 import { usePresentation } from '@bank/client/presentation';
+import { useProfile } from '@bank/client/session';
 import type { PaymentDetail, PaymentSummary } from '@bank/contract';
 import { Link } from 'wouter';
 import { AmountText } from '../../ui/AmountText';
@@ -11,12 +18,13 @@ import { Chip } from '../../ui/Text';
 import { ApprovalCode } from '../qrCodes/ApprovalCode';
 import { OrderDetails, OrderTotal } from './OrderDetails';
 import { OrderStatus } from './OrderStatus';
-import { usePaymentDescription } from './usePaymentDescription';
+import { getFormPath } from './paths';
 
 export function OrderResult({ firstPayment, payments }: { firstPayment: PaymentDetail; payments: PaymentSummary[] }) {
   const presentation = usePresentation();
   const { t, format } = presentation;
-  const { orderId } = firstPayment;
+  const { orderId, instruction } = firstPayment;
+  const { canStartAgain } = getPaymentActions(firstPayment, useProfile().user);
   const description = usePaymentDescription(firstPayment);
   const result = describeOrderResult(presentation, payments);
   if (!result) return null;
@@ -26,9 +34,15 @@ export function OrderResult({ firstPayment, payments }: { firstPayment: PaymentD
       {payments.length === 1 && (
         <LinkButton href={`/payments/${orderId}`}>{t('payments.actions.viewDetails')}</LinkButton>
       )}
-      <LinkButton href="/payments" variant="primary">
-        {t('common.done')}
-      </LinkButton>
+      {payments.length === 1 && canStartAgain && instruction ? (
+        <LinkButton href={getFormPath(orderId, instruction)} variant="primary">
+          {t('payments.actions.startAgain')}
+        </LinkButton>
+      ) : (
+        <LinkButton href="/payments" variant="primary">
+          {t('common.done')}
+        </LinkButton>
+      )}
     </Inline>
   );
   const summary = isPendingApproval ? (

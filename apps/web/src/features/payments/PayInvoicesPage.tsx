@@ -1,5 +1,6 @@
 import { useTranslation } from '@bank/client/i18n';
 import { usePayInvoicesForm, type OrderTemplate } from '@bank/client/payments';
+import { Redirect } from 'wouter';
 import { NoticeList } from '../../ui/Feedback';
 import { Section } from '../../ui/Layout';
 import { QueryState } from '../../ui/QueryState';
@@ -15,6 +16,8 @@ function PayInvoicesForm(options: { invoiceIds: string[] | undefined; template: 
   const form = usePayInvoicesForm(options);
   const { setSelected } = useSelectionContext();
   const invoices = form.lines.map(({ invoice }) => invoice);
+  if (form.query.data && form.query.fetchStatus === 'idle' && invoices.length === 0)
+    return <Redirect to="/invoices" replace />;
   return (
     <QueryState query={form.query}>
       {() => (

@@ -1,5 +1,5 @@
 import { useTranslation } from '@bank/client/i18n';
-import { usePayment } from '@bank/client/payments';
+import { usePayment, usePaymentDescription } from '@bank/client/payments';
 import type { PaymentDetail } from '@bank/contract';
 import { NoticeList } from '../../ui/Feedback';
 import { Section } from '../../ui/Layout';
@@ -9,7 +9,6 @@ import { ListCard, ListRow } from '../../ui/Rows';
 import { Chip, Text } from '../../ui/Text';
 import { OrderDetails, OrderTotal } from './OrderDetails';
 import { PaymentActions } from './PaymentActions';
-import { usePaymentDescription } from './usePaymentDescription';
 
 function PaymentContent({ payment }: { payment: PaymentDetail }) {
   const { t } = useTranslation();

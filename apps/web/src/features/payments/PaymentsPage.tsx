@@ -31,7 +31,7 @@ export function PaymentsPage() {
     },
     {
       header: t('payments.fields.reference'),
-      width: 8.5,
+      width: 8,
       hideOrder: 2,
       renderCell: (payment) => <Text tone="neutral">{describePurpose(presentation, payment)}</Text>,
     },

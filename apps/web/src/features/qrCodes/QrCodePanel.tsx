@@ -2,8 +2,10 @@ import { useFormat } from '@bank/client/format';
 import { useErrorMessage, useTranslation } from '@bank/client/i18n';
 import type { DisplayedCode } from '@bank/client/qrCodes';
 import { CircleAlert, CircleCheck, CircleX, RefreshCw, Smartphone, TimerOff } from 'lucide-react';
+import { useLayoutEffect } from 'react';
 import { Button, Spinner } from '../../ui/Button';
 import { Text } from '../../ui/Text';
+import { dismissToast } from '../../ui/toastStore';
 import { QrCodeImage } from './QrCodeImage';
 import styles from './QrCodePanel.module.css';
 
@@ -38,6 +40,8 @@ export function QrCodePanel({ qrCode }: { qrCode: DisplayedCode }) {
   const { status, payload, displayCode, secondsLeft, error, refreshCode } = qrCode;
   const isPending = status === 'pending';
   const needsRefresh = status === 'expired' || status === 'rejected' || status === 'error';
+  // A toast of the previous page could cover the code.
+  useLayoutEffect(() => dismissToast(), []);
   return (
     <div className={styles.panel}>
       <div className={styles.frame}>

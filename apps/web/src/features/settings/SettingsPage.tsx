@@ -1,8 +1,7 @@
 import { useAccounts } from '@bank/client/accounts';
-import { usePreferences, useUpdatePreferences } from '@bank/client/preferences';
+import { listThemeOptions, NOTIFICATION_KEYS, usePreferences, useUpdatePreferences } from '@bank/client/preferences';
 import { compactItems, usePresentation } from '@bank/client/presentation';
 import { useProfile } from '@bank/client/session';
-import { THEMES, type Preferences } from '@bank/contract';
 import { Smartphone } from 'lucide-react';
 import { PillGroup, SwitchRow } from '../../ui/Choices';
 import { Notice } from '../../ui/Feedback';
@@ -21,7 +20,6 @@ export function SettingsPage() {
   const { theme, language, notifications, defaultAccountId } = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const accountsQuery = useAccounts();
-  const notificationKeys = Object.keys(notifications) as (keyof Preferences['notifications'])[];
   const profileItems = compactItems([
     { label: t('desktop.settings.signedInAs'), value: user.displayName, note: business.name },
     { label: t('desktop.settings.roles'), value: user.roles.map((role) => t(`settings.roles.${role}`)).join(', ') },
@@ -41,7 +39,7 @@ export function SettingsPage() {
           <Section title={t('settings.theme')}>
             <PillGroup
               label={t('settings.theme')}
-              options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+              options={listThemeOptions(t)}
               value={theme}
               onChange={(value) => updatePreferences({ theme: value })}
             />
@@ -69,7 +67,7 @@ export function SettingsPage() {
             description={t('settings.notificationsIntro', { phone: user.maskedPhone })}
           >
             <ListCard>
-              {notificationKeys.map((key) => (
+              {NOTIFICATION_KEYS.map((key) => (
                 <SwitchRow
                   key={key}
                   label={t(`settings.notifications.${key}`)}

@@ -72,6 +72,10 @@ export function DataTable<Row, SortKey extends string = never>(props: DataTableP
   useEffect(() => void fetchNextPage?.(), [fetchNextPage, rows.length]);
   const onVisibleRowChange = pagination?.onVisibleRowChange;
   useEffect(() => onVisibleRowChange?.(firstVisibleIndex), [onVisibleRowChange, firstVisibleIndex]);
+  // The side panel narrows the page, which can wrap the toolbar and push the open row out of view.
+  useEffect(() => {
+    containerRef.current?.querySelector('[aria-current]')?.scrollIntoView({ block: 'nearest' });
+  }, [openRowId]);
 
   function changeSort(sort: Sort<SortKey>): void {
     containerRef.current?.scrollTo({ top: 0 });

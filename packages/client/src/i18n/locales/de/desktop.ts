@@ -75,6 +75,7 @@ export const desktop: Translation<typeof english> = {
     source: 'Rechnung oder Beschreibung',
     reason: 'Grund',
     discount: 'Skonto',
+    statusAndDiscount: 'Status und Skonto',
   },
   table: {
     selection: 'Auswahl',
@@ -107,11 +108,6 @@ export const desktop: Translation<typeof english> = {
     refreshFailed: 'Aktualisierung fehlgeschlagen',
     reloadHint: 'Prüfen Sie Ihre Verbindung und laden Sie die Seite neu.',
     reload: 'Neu laden',
-  },
-  notFound: {
-    title: 'Seite nicht gefunden',
-    message: 'Unter dieser Adresse gibt es keine Seite',
-    action: 'Zur Startseite',
   },
   settings: {
     widgetsHint: 'Was Start zeigt, hier und auf Ihrem Telefon.',

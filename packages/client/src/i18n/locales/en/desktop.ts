@@ -65,6 +65,7 @@ export const desktop = {
     source: 'Invoice or description',
     reason: 'Why',
     discount: 'Discount',
+    statusAndDiscount: 'Status and discount',
   },
   table: {
     selection: 'Selection',
@@ -97,11 +98,6 @@ export const desktop = {
     refreshFailed: "This couldn't be updated",
     reloadHint: 'Check your connection, then reload the page.',
     reload: 'Reload',
-  },
-  notFound: {
-    title: 'Page not found',
-    message: 'There is nothing at this address',
-    action: 'Go to Home',
   },
   settings: {
     widgetsHint: 'What Home shows, here and on your phone.',

@@ -74,6 +74,7 @@ export const desktop: Translation<typeof english> = {
     source: 'Facture ou description',
     reason: 'Motif',
     discount: 'Escompte',
+    statusAndDiscount: 'Statut et escompte',
   },
   table: {
     selection: 'Sélection',
@@ -106,11 +107,6 @@ export const desktop: Translation<typeof english> = {
     refreshFailed: 'Mise à jour impossible',
     reloadHint: 'Vérifiez votre connexion, puis rechargez la page.',
     reload: 'Recharger',
-  },
-  notFound: {
-    title: 'Page introuvable',
-    message: 'Aucune page à cette adresse',
-    action: 'Aller à l’accueil',
   },
   settings: {
     widgetsHint: 'Ce que l’accueil affiche, ici et sur votre téléphone.',

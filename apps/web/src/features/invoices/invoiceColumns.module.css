@@ -1,0 +1,5 @@
+.status {
+  display: flex;
+  align-items: center;
+  gap: var(--space-sm);
+}
