@@ -1,12 +1,12 @@
 import { existsSync } from 'node:fs';
 import { test as baseTest, expect } from '@playwright/test';
-import { preview } from 'vite';
 import { findChromiumPath } from '../../../scripts/findChromiumPath';
 import { startSeededServer } from '../../support/seededServer';
 import { startTestServer } from '../../support/testServer';
 import { createFakeCamera } from './fakeCamera';
-import { DESKTOP_BUILD_DIRECTORY, PHONE_BUILD_DIRECTORY } from './paths';
+import { DESKTOP_BUILD_DIRECTORY } from './paths';
 import { submitPassword, submitSmsCode } from './phoneActions';
+import { servePhoneApp } from './servePhoneApp';
 
 export { expect };
 export { expectNoAxeViolations } from './accessibility';
@@ -52,14 +52,9 @@ export const test = baseTest.extend({
 
   phoneUrl: [
     async ({ server }, provide) => {
-      const staticServer = await preview({
-        configFile: false,
-        logLevel: 'silent',
-        build: { outDir: PHONE_BUILD_DIRECTORY },
-        preview: { host: '127.0.0.1', port: 0, proxy: { '^/(api|auth)/': server.url } },
-      });
-      await provide(`http://127.0.0.1:${staticServer.httpServer.address().port}`);
-      await staticServer.close();
+      const phoneServer = await servePhoneApp(server.url);
+      await provide(phoneServer.url);
+      await phoneServer.close();
     },
     { scope: 'worker' },
   ],
