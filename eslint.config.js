@@ -6,6 +6,7 @@ import typescript from 'typescript-eslint';
 const untypedFiles = [
   'test/**',
   'bench/**',
+  'scripts/screenshots.ts',
   'apps/mobile/test/**',
   '**/*.test.{ts,tsx}',
   '**/*.{js,cjs,mjs}',
