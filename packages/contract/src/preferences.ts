@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createListSchema, idSchema } from './common';
+import { createListSchema, idSchema, moneySchema } from './common';
 import { defineProcedure, SESSION, SESSION_WRITE } from './procedure';
 
 export const LANGUAGES = ['en', 'de', 'fr'] as const;
@@ -11,6 +11,8 @@ export const LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE', fr:
 export const THEMES = ['system', 'light', 'dark'] as const;
 const WIDGET_KEYS = ['balances', 'invoices', 'discounts', 'approvals'] as const;
 export type WidgetKey = (typeof WIDGET_KEYS)[number];
+
+const MAX_CASH_TO_KEEP_COUNT = 100;
 
 export const preferencesSchema = v.object({
   widgets: v.pipe(
@@ -31,6 +33,8 @@ export const preferencesSchema = v.object({
   theme: v.picklist(THEMES),
   defaultAccountId: v.nullable(idSchema),
   language: v.picklist(LANGUAGES),
+  /** What a payment run leaves in each account. */
+  cashToKeep: createListSchema(v.object({ accountId: idSchema, amount: moneySchema }), 0, MAX_CASH_TO_KEEP_COUNT),
   notifications: v.object({
     approvalNeeded: v.boolean(),
     paymentFailed: v.boolean(),
@@ -45,6 +49,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   theme: 'system',
   defaultAccountId: null,
   language: 'en',
+  cashToKeep: [],
   notifications: { approvalNeeded: true, paymentFailed: true, queryAnswered: true, discountReminder: true },
 };
 

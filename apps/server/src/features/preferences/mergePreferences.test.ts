@@ -23,6 +23,7 @@ test('settings of another release keep every choice that still exists', () => {
     language: 'de',
     theme: 'system',
     defaultAccountId: null,
+    cashToKeep: [],
     notifications: { approvalNeeded: true, paymentFailed: false, queryAnswered: true, discountReminder: true },
     widgets: [
       { key: 'invoices', visible: true, order: 0 },

@@ -19,6 +19,7 @@ const storedPreferencesSchema = v.object({
   theme: v.fallback(entries.theme, DEFAULT_PREFERENCES.theme),
   defaultAccountId: v.fallback(entries.defaultAccountId, DEFAULT_PREFERENCES.defaultAccountId),
   language: v.fallback(entries.language, DEFAULT_PREFERENCES.language),
+  cashToKeep: v.fallback(entries.cashToKeep, DEFAULT_PREFERENCES.cashToKeep),
   notifications: v.fallback(entries.notifications, DEFAULT_PREFERENCES.notifications),
 });
 
