@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { addDays } from '@bank/domain';
+import { readFile } from 'node:fs/promises';
 import { createFirm, createSignedInFirm } from '../factories/firm';
 import { issueInvoice, issueInvoices } from '../factories/invoices';
 import { buildInvoiceOrder, submitOrder } from '../factories/payments';
@@ -109,7 +109,7 @@ test('an invoice of 500 lines keeps its date at UTC−3, takes credit and is sha
   await expect(page.getByText('Article 0')).toBeVisible();
   expect(await page.getByText(/^Article \d+$/).count()).toBeLessThan(50);
 
-  await getButton(page, 'Apply €120.00 credit').click();
+  await getButton(page, 'Apply €120.00 to R-1').click();
   await getButton(page.getByRole('dialog'), 'Apply €120.00 credit').click();
   await expect(page.getByRole('main')).toContainText('Credit applied-€120.00Outstanding€880.00');
 

@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { addDays } from '@bank/domain';
+import { randomUUID } from 'node:crypto';
 import { createFirm, createSignedInFirm } from '../factories/firm';
-import { buildDiscountTerms, issueInvoices } from '../factories/invoices';
+import { buildDiscountTerms, issueAnnualRebate, issueInvoices } from '../factories/invoices';
 import { buildInvoiceOrder, submitOrder } from '../factories/payments';
 import { expect, expectNoAxeViolations, getButton, openTab, test } from './support/fixtures';
 
@@ -82,18 +82,7 @@ test('acceptance 11: offline, invoices come from the cache and cannot be paid', 
     dueDate: addDays(today, index),
   }));
   await issueInvoices(server, firm, overridesList);
-  await firm.supplierApi.applyEvents({
-    records: [
-      {
-        type: 'volume_discount',
-        eventId: 'V-1',
-        description: 'Annual rebate',
-        amount: '75.00',
-        currency: 'EUR',
-        date: today,
-      },
-    ],
-  });
+  await issueAnnualRebate(firm, today);
   const page = await openSignedInPhone(firm.owner);
   const screen = page.getByRole('main');
   // The last request of each prefetch chain has completed.

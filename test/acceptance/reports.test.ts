@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { maskIban } from '@bank/domain';
+import { readFile } from 'node:fs/promises';
 import { createSignedInFirm } from '../factories/firm';
-import { buildDiscountTerms, issueInvoice } from '../factories/invoices';
+import { buildDiscountTerms, issueAnnualRebate, issueInvoice } from '../factories/invoices';
 import { buildInvoiceOrder, submitOrder } from '../factories/payments';
 import { expect, expectNoAxeViolations, getButton, test } from './support/fixtures';
 
@@ -17,18 +17,7 @@ test('Home leads with a discount at risk, and Discounts shows it once captured',
   const firm = await createSignedInFirm(server);
   const invoice = await issueInvoice(server, firm, { number: 'R-1', ...buildDiscountTerms(firm) });
   await issueInvoice(server, firm, { gross: '3000.00', ...buildDiscountTerms(firm, '2', -1) });
-  await firm.supplierApi.applyEvents({
-    records: [
-      {
-        type: 'volume_discount',
-        eventId: 'V-1',
-        description: 'Annual rebate',
-        amount: '75.00',
-        currency: 'EUR',
-        date: '2026-12-15',
-      },
-    ],
-  });
+  await issueAnnualRebate(firm, '2026-12-15');
   const page = await openSignedInPhone(firm.payer, { timezoneId: 'America/Sao_Paulo' });
   const screen = page.getByRole('main');
   await expect(screen).toContainText('€20.00in discounts ends tomorrow');

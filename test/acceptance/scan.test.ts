@@ -47,6 +47,7 @@ test('"Scan QR to sign in" signs in the phone by PIN, then the desktop by camera
   await getButton(page, 'Confirm').click();
 
   await expect(page.getByText('Signed in on desktop')).toBeVisible();
+  await expectNoAxeViolations(page);
   expect(await qrCodes.claimLogin({ qrCodeId })).toEqual({ status: 'approved' });
   await getButton(page, 'Done').click();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();

@@ -63,6 +63,10 @@ test('each preference takes effect at once and is stored, and a failed change is
     notifications: { queryAnswered: false, approvalNeeded: true },
   });
 
+  await expectNoAxeViolations(page);
+  await page.getByRole('button', { name: 'Standardkonto' }).click();
+  await expectNoAxeViolations(page);
+  await getButton(page, 'Schließen').click();
   await getButton(page, 'Abmelden').click();
   await expect(getButton(page, 'Anmelden')).toBeVisible();
   await page.reload();

@@ -125,6 +125,8 @@ test('a deep link survives sign-in, and a linked phone signs in with its PIN', a
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 
   await page.goto('/no-such-page');
+  await expect(page.getByText("This page doesn't exist")).toBeVisible();
+  await expectNoAxeViolations(page);
   await getButton(page, 'Go to Home').click();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });

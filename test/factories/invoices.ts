@@ -44,3 +44,8 @@ export async function issueInvoice(server, firm, overrides = {}) {
   const [invoice] = await issueInvoices(server, firm, [overrides]);
   return invoice;
 }
+
+export async function issueAnnualRebate(firm, date) {
+  const rebate = { eventId: 'V-1', description: 'Annual rebate', amount: '75.00', currency: 'EUR', date };
+  assertBatchAccepted(await firm.supplierApi.applyEvents({ records: [{ type: 'volume_discount', ...rebate }] }));
+}

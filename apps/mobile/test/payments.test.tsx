@@ -46,6 +46,14 @@ describe('DecisionButtons', () => {
     expect(screen.getByText('Another approver has to decide on your own payment')).toBeVisible();
   });
 
+  test('disables both decisions offline', async () => {
+    await renderSignedIn(<DecisionButtons approval={{ canDecide: true }} approveLabel="Approve" />, {
+      isOnline: false,
+    });
+    expect(screen.getAllByRole('button', { disabled: true })).toHaveLength(2);
+    expect(screen.getByText("You're offline")).toBeVisible();
+  });
+
   test('lets a rooted phone reject but not approve', async () => {
     const handlers = { onApprove: jest.fn(), onReject: jest.fn() };
     await renderSignedIn(<DecisionButtons approval={{ canDecide: true }} approveLabel="Approve" {...handlers} />, {

@@ -61,8 +61,8 @@ function signIn(client) {
   return client.signInWithPassword(server.user.username, server.user.password);
 }
 
-async function renderRoute(route, { isSignedIn = true } = {}) {
-  const client = await startTestClient(server.url, createMemoryAdapters());
+async function renderRoute(route, { isSignedIn = true, ...adapterOverrides } = {}) {
+  const client = await startTestClient(server.url, createMemoryAdapters(adapterOverrides));
   client.deviceLinkStore.setState({ links: [server.deviceLink] });
   if (isSignedIn) await signIn(client);
   const location = route.replace(/\[(\w+)]/g, (_match, name) => server.ids[name]);
@@ -112,4 +112,23 @@ test('five camera events for one approval code open Approval Detail', async () =
   }
 
   await expectText('Approve €6,000.00');
+});
+
+test('without camera permission, QR Scan opens the system settings', async () => {
+  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  const openSystemSettings = jest.fn();
+  await renderRoute('/scan', { openSystemSettings });
+  fireEvent.press(await screen.findByText('Open settings'));
+  expect(openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['balances', 'Booked'],
+  ['invoices', 'OPEN-1'],
+  ['discounts', 'Saved in this period'],
+  ['approvals', 'From Ben Vogel'],
+])('the %s widget opens its screen', async (widgetKey, expectedText) => {
+  await renderRoute('/');
+  fireEvent.press(await screen.findByTestId(`widget-${widgetKey}`));
+  await expectText(expectedText);
 });

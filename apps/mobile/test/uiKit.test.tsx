@@ -1,6 +1,16 @@
 import { ClientError } from '@bank/client/api';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AmountText, Button, DateField, QueryView, SelectField, Text, TextField } from '../src/ui';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import {
+  AmountText,
+  Button,
+  DateField,
+  QueryView,
+  SelectField,
+  showToast,
+  Text,
+  TextField,
+  ToastHost,
+} from '../src/ui';
 import { renderSignedIn } from './support/render';
 
 function pressButton(name) {
@@ -55,6 +65,14 @@ test('DateField refuses a day before minDate and steps from December into Januar
   pressButton('Next month');
   pressButton('5');
   expect(onChange.mock.calls).toEqual([['2027-01-05']]);
+});
+
+test('ToastHost has no touchable content until a toast is shown', async () => {
+  await renderSignedIn(<ToastHost>{null}</ToastHost>);
+  expect(screen.queryByTestId('toastTouchableContainer')).toBeNull();
+
+  act(() => showToast({ tone: 'positive', message: 'Payee saved' }));
+  expect(screen.getByText('Payee saved')).toBeOnTheScreen();
 });
 
 describe('QueryView', () => {

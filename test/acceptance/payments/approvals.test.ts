@@ -1,7 +1,7 @@
 import { createSignedInFirm } from '../../factories/firm';
 import { buildDiscountTerms, issueInvoice, issueInvoices } from '../../factories/invoices';
 import { buildInvoiceOrder, submitOrder } from '../../factories/payments';
-import { enterPin, expect, expectNoAxeViolations, getButton, test } from '../support/fixtures';
+import { enterPin, expect, expectNoAxeViolations, getButton, submitPassword, test } from '../support/fixtures';
 import {
   confirmWithPin,
   expectHeading,
@@ -50,16 +50,21 @@ test('acceptance 08: a rejected payment never reaches the processor', async ({ s
   const { firm, orderId } = await createPendingOrder(server);
   const page = await openSignedInPhone(firm.approver, { path: '/approvals' });
 
+  await page.clock.install();
+  await page.reload();
   await getButton(page, 'Reject').click();
   await getField(page, 'Reason').fill('Delivery was incomplete');
   await expectNoAxeViolations(page);
+  await page.clock.fastForward('05:01');
+  await submitPassword(page, firm.approver);
+  await expect(getField(page, 'Reason')).toHaveValue('Delivery was incomplete');
   await getButton(page, 'Reject payment').click();
   await expectTexts(page, ['Nothing to approve']);
 
   await page.goto(`/approvals/${orderId}`);
   await expectHeading(page, 'Rejected');
   await getButton(page, 'View details').click();
-  await expectTexts(page, ['Delivery was incomplete']);
+  await expectTexts(page, ['Clara Roth: “Delivery was incomplete”']);
   await server.runJobs();
   expect(await listPayments(firm)).toMatchObject([{ status: 'rejected' }]);
   expect(listProcessorCalls(server, orderId)).toEqual([]);

@@ -1,6 +1,6 @@
 import { addDays } from '@bank/domain';
 import { createSignedInFirm } from '../../factories/firm';
-import { buildDiscountTerms, issueInvoice } from '../../factories/invoices';
+import { buildDiscountTerms, issueInvoice, issueInvoices } from '../../factories/invoices';
 import { buildInvoiceOrder } from '../../factories/payments';
 import { expect, expectNoAxeViolations, getButton, openTab, test } from '../support/fixtures';
 import {
@@ -37,9 +37,11 @@ test('acceptance 04: paying 1,000.00 at 2% costs 980.00 and records the discount
   await expect(discountRow).toContainText('Early payment');
 });
 
-test('a part payment within the balance leaves the rest open', async ({ server, openSignedInPhone }) => {
+test('a part payment leaves the rest open, and credit and a run settle it', async ({ server, openSignedInPhone }) => {
   const firm = await createSignedInFirm(server, { balances: { EUR: 50_000 } });
   const invoice = await issueInvoice(server, firm, buildDiscountTerms(firm));
+  const draft = buildInvoiceOrder(firm, [invoice]);
+  await firm.phone.api.payments.saveDraft(draft);
   const page = await openSignedInPhone(firm.owner, { path: `/pay/invoices?ids=${invoice.id}` });
   await expectTexts(page, ['Insufficient funds']);
   await expect(getButton(page, 'Pay €980.00')).toBeDisabled();
@@ -54,6 +56,33 @@ test('a part payment within the balance leaves the rest open', async ({ server, 
     status: 'part_paid',
     outstanding: { minorUnits: 59_950 },
   });
+
+  await test.step('a run offers unused credit in each currency, and remembers the cash to keep', async () => {
+    await issueInvoices(server, firm, [
+      { number: 'USD-1', currency: 'USD' },
+      { documentType: 'credit_note', currency: 'USD', gross: '45.00' },
+      { documentType: 'credit_note', gross: '550.00' },
+    ]);
+    await page.goto('/pay/run');
+    await expect(getButton(page, 'Apply US$45.00 to USD-1')).toBeVisible();
+    await getButton(page, `Apply €550.00 to ${invoice.number}`).click();
+    await getButton(page, 'Apply €550.00 credit').click();
+    await expectTexts(page, ['1 of 2 invoices', '€29.50']);
+
+    await page.getByRole('button', { name: 'Keep €0.00' }).click();
+    await getField(page, 'Cash to keep').fill('50');
+    await getButton(page, 'Review').click();
+    await confirmWithPin(page, 'Pay €29.50');
+    await expectHeading(page, 'Paid');
+    await page.goto('/pay/run');
+    await expect(page.getByRole('button', { name: 'Keep €50.00' })).toBeVisible();
+  });
+
+  await test.step('Review explains why an outdated draft cannot be paid', async () => {
+    await page.goto(`/pay/review?draftId=${draft.orderId}`);
+    await expectTexts(page, ['This payment needs a change', 'Invoice already paid', 'Edit draft']);
+    await expectNoAxeViolations(page);
+  });
 });
 
 test('a payment scheduled past its discount is cancelled and never sent', async ({ server, openSignedInPhone }) => {
@@ -63,6 +92,7 @@ test('a payment scheduled past its discount is cancelled and never sent', async 
   await firm.phone.api.payments.saveDraft(draft);
   const page = await openSignedInPhone(firm.owner, { path: `/payments/${draft.orderId}` });
 
+  await expect(page.getByRole('button', { name: invoice.number })).toContainText('€1,000.00');
   await getButton(page, 'Edit draft').click();
   await expectTexts(page, [/^This date loses €20.00 in discounts/]);
   await confirmWithPin(page, 'Pay €1,000.00');

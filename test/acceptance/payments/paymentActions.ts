@@ -7,7 +7,7 @@ export function getField(page, name) {
 }
 
 /** Screens lower in the stack stay in the document. */
-export function getVisibleText(page, text) {
+function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).first();
 }
 

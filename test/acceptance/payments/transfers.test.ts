@@ -31,6 +31,8 @@ test('acceptance 09: a wrong IBAN check digit shows an inline error and disables
     await expectTexts(page, ['DE89 3704 0044 0532 0130 00']);
     await expectNoAxeViolations(page);
     await page.getByRole('button', { name: /^Holzhandel Brandt/ }).click();
+    await expectHeading(page, 'Edit payee');
+    await expectNoAxeViolations(page);
     await getButton(page, 'Delete payee').click();
     await getButton(page.getByRole('dialog'), 'Delete payee').click();
     await expectTexts(page, ['No payees yet']);
@@ -89,7 +91,6 @@ test('a refused payment shows its reason and can be started again; a timeout sta
   await confirmWithPin(page, 'Pay €13.13');
   await expectTexts(page, ['Failed', "The recipient's account is closed"]);
 
-  await getButton(page, 'View details').click();
   await getButton(page, 'Start again').click();
   await expect(getField(page, 'Amount')).toHaveValue('13.13');
   await reviewTransfer(page, '14.14');

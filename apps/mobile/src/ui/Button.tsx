@@ -1,6 +1,7 @@
 import { radii, sizes, spacing, type ColorName } from '@bank/client/design';
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { DisabledReason } from './DisabledReason';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from './theme';
@@ -33,11 +34,7 @@ export function Button({ label, variant = 'primary', icon, isLoading = false, di
   const labelColor = isDisabled ? 'textMuted' : labelColors[variant];
   return (
     <View style={[styles.container, props.style]}>
-      {disabledReason ? (
-        <Text variant="secondary" color="textMuted" align="center" aria-live="polite">
-          {disabledReason}
-        </Text>
-      ) : null}
+      <DisabledReason reason={disabledReason} />
       <Pressable
         role="button"
         aria-label={props.accessibilityLabel}
@@ -70,7 +67,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: radii.pill,
   },

@@ -1,20 +1,10 @@
-import { spacing, type Tone } from '@bank/client/design';
-import type { Money } from '@bank/domain';
+import { spacing } from '@bank/client/design';
+import type { DetailItem } from '@bank/client/presentation';
 import { StyleSheet, View } from 'react-native';
-import { AmountText } from './AmountText';
 import { RowDivider } from './Panel';
 import { Text, type TextProps } from './Text';
 
-interface DetailRowProps {
-  label: string;
-  value: string | Money;
-  /** A second, muted line below the value. */
-  note?: string | null;
-  tone?: Tone;
-  isTotal?: boolean;
-}
-
-export function DetailRow({ label, value, note, tone = 'neutral', isTotal = false }: DetailRowProps) {
+export function DetailRow({ label, value, note, tone = 'neutral', isTotal = false }: DetailItem) {
   const valueProps: TextProps = {
     variant: isTotal ? 'body' : 'secondary',
     weight: isTotal ? 'semibold' : 'medium',
@@ -30,11 +20,7 @@ export function DetailRow({ label, value, note, tone = 'neutral', isTotal = fals
         <Text {...labelProps} style={styles.label}>
           {label}
         </Text>
-        {typeof value === 'string' ? (
-          <Text {...valueProps}>{value}</Text>
-        ) : (
-          <AmountText amount={value} {...valueProps} />
-        )}
+        <Text {...valueProps}>{value}</Text>
       </View>
       {note ? (
         <Text variant="caption" color="textMuted" align="right">

@@ -2,37 +2,28 @@ import { radii, sizes, spacing, typography } from '@bank/client/design';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { fontFamilies } from './fonts';
-import { SplitLine } from './SplitLine';
 import { Text } from './Text';
 import { createStylesHook, useTheme } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
-  /** Shown at the end of the label line, such as the available balance. */
-  labelNote?: string | null;
   error?: string | null;
   /** Shown on the error line while there is no error. */
   hint?: string | null;
   counter?: string;
 }
 
-export function FieldFrame({ label, labelNote, error, hint, counter, children }: FieldProps & { children: ReactNode }) {
+export function FieldFrame({ label, error, hint, counter, children }: FieldProps & { children: ReactNode }) {
   const styles = useFieldStyles();
   const { fontScale } = useWindowDimensions();
   useAnnouncement(error);
-  const note = labelNote ? (
-    <Text variant="secondary" color="textMuted">
-      {labelNote}
-    </Text>
-  ) : null;
   return (
     <View style={styles.frame}>
-      <SplitLine end={note}>
-        <Text variant="secondary" weight="medium">
-          {label}
-        </Text>
-      </SplitLine>
+      <Text variant="secondary" weight="medium">
+        {label}
+      </Text>
+
       {children}
       <View style={[styles.messageLine, { minHeight: typography.caption.lineHeight * fontScale }]}>
         <Text variant="caption" color={error ? 'danger' : 'textMuted'} aria-live="polite" style={styles.fill}>

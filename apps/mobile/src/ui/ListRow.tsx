@@ -1,11 +1,14 @@
 import { spacing } from '@bank/client/design';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from './Icon';
 import { RowDivider } from './Panel';
 import { RowContent, useRowStyles, type RowContentProps } from './RowContent';
 import { createStylesHook } from './theme';
+
+/** With large text, `trailingControl` wraps below the text instead of breaking its words. */
+const MIN_BODY_WIDTH = 104;
 
 interface ListRowProps extends RowContentProps {
   onPress?: () => void;
@@ -20,11 +23,12 @@ interface ListRowProps extends RowContentProps {
 export function ListRow({ onPress, isDisabled, leadingControl, trailingControl, ...props }: ListRowProps) {
   const styles = useStyles();
   const rowStyles = useRowStyles();
+  const { fontScale } = useWindowDimensions();
   const bodyStyle = [
     rowStyles.row,
     styles.body,
     Boolean(leadingControl) && styles.bodyAfterControl,
-    Boolean(trailingControl) && styles.bodyBeforeControl,
+    Boolean(trailingControl) && [styles.bodyBeforeControl, { minWidth: MIN_BODY_WIDTH * fontScale }],
     isDisabled && styles.disabled,
   ];
   const content = (
@@ -55,7 +59,7 @@ export function ListRow({ onPress, isDisabled, leadingControl, trailingControl, 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  container: { flexDirection: 'row' },
+  container: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
   selected: { backgroundColor: colors.panel },
   body: { flex: 1 },
   bodyAfterControl: { paddingLeft: 0 },

@@ -1,6 +1,8 @@
+import { getErrorCode } from '@bank/client/api';
 import { useErrorMessage } from '@bank/client/i18n';
 import { useIsOnline } from '@bank/client/session';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +31,9 @@ export function QueryView<Data>({ query, skeletonRowCount, children }: QueryView
   if (!isOnline)
     return <EmptyState icon={WifiOff} title={t('ui.notCached.title')} message={t('ui.notCached.message')} />;
   if (!query.error) return <Skeleton rowCount={skeletonRowCount} />;
+  if (getErrorCode(query.error) === 'NOT_FOUND') {
+    return <EmptyState icon={SearchX} title={t('common.notFound.title')} message={t('common.notFound.message')} />;
+  }
   return (
     <EmptyState
       icon={CircleAlert}

@@ -5,7 +5,7 @@ import { Panel, RowDivider } from './Panel';
 import { RowContent, useRowStyles } from './RowContent';
 import { createStylesHook } from './theme';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
   description?: string;

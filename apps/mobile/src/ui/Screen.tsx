@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContentLayoutHandler } from './contentArea';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 import { OfflineBanner } from './OfflineBanner';
@@ -23,6 +24,8 @@ interface ScreenProps {
   toolbar?: ReactNode;
   /** Stays above the keyboard and the bottom inset. */
   footer?: ReactNode;
+  /** An alternative to `footer` that decides by itself whether to render a ScreenFooter. */
+  bottomBar?: ReactNode;
   /** False for content that scrolls by itself; it then gets no margins. */
   isScrollable?: boolean;
   onRefresh?: () => Promise<unknown>;
@@ -36,6 +39,7 @@ export function Screen({ isTab = false, hasBackButton = !isTab, isScrollable = t
   const { t } = useTranslation();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(props.onRefresh);
+  const handleContentLayout = useContentLayoutHandler();
   const insetStyle = { paddingTop: top, paddingRight: right, paddingBottom: isTab ? 0 : bottom, paddingLeft: left };
   return (
     <View role="main" style={[styles.screen, insetStyle]}>
@@ -51,19 +55,22 @@ export function Screen({ isTab = false, hasBackButton = !isTab, isScrollable = t
         </View>
         <OfflineBanner dataUpdatedAt={props.dataUpdatedAt} />
         {props.toolbar ? <View style={styles.toolbar}>{props.toolbar}</View> : null}
-        {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={styles.content}
-          >
-            {props.children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{props.children}</View>
-        )}
+        <View style={styles.fill} onLayout={handleContentLayout}>
+          {isScrollable ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={styles.content}
+            >
+              {props.children}
+            </ScrollView>
+          ) : (
+            props.children
+          )}
+        </View>
         {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+        {props.bottomBar}
       </KeyboardAvoidingView>
     </View>
   );

@@ -13,14 +13,14 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, labelNote, error, hint, counter, suffix, ...inputProps }: TextFieldProps) {
+export function TextField({ label, error, hint, counter, suffix, ...inputProps }: TextFieldProps) {
   const fieldStyles = useFieldStyles();
   const themeProps = useInputThemeProps();
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <FieldFrame label={label} labelNote={labelNote} error={error} hint={hint} counter={counter}>
+    <FieldFrame label={label} error={error} hint={hint} counter={counter}>
       <View style={[fieldStyles.control, isFocused && fieldStyles.focused, Boolean(error) && fieldStyles.invalid]}>
         <TextInput
           aria-label={label}

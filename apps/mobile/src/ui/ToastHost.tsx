@@ -1,7 +1,8 @@
 import { radii, spacing, type Tone } from '@bank/client/design';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { ContentBottomContext } from './contentArea';
 import { Icon } from './Icon';
 import { toneIcons } from './Notice';
 import { Text } from './Text';
@@ -22,11 +23,22 @@ const toastConfig: ToastConfig = {
 
 export function showToast(props: ToastProps): void {
   const visibilityTime = props.tone === 'danger' ? ERROR_TOAST_DURATION_MS : TOAST_DURATION_MS;
-  Toast.show({ type: 'message', props, visibilityTime });
+  Toast.show({ props, visibilityTime });
 }
 
-export function ToastHost() {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + spacing.sm} />;
+/** Shows toasts at the bottom of the content, clear of the title, footer, tab bar and keyboard. */
+export function ToastHost({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const [contentBottom, setContentBottom] = useState<number>();
+  return (
+    <ContentBottomContext value={setContentBottom}>
+      {children}
+      <View style={[styles.area, { height: contentBottom ?? '100%' }]}>
+        {/* Without `type`, an invisible default toast would intercept touches on the footer. */}
+        <Toast type="message" config={toastConfig} position="bottom" bottomOffset={spacing.md} avoidKeyboard={false} />
+      </View>
+    </ContentBottomContext>
+  );
 }
 
 function ToastMessage({ tone, message }: ToastProps) {
@@ -43,15 +55,16 @@ function ToastMessage({ tone, message }: ToastProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  area: { position: 'absolute', top: 0, right: 0, left: 0, pointerEvents: 'box-none' },
   toast: {
-    maxWidth: 400,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
-    borderRadius: radii.panel,
+    borderRadius: radii.field,
     backgroundColor: colors.accent,
   },
   message: { flexShrink: 1 },

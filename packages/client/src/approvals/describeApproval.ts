@@ -9,7 +9,7 @@ export function describeApprovalOrigin(
 ): string {
   return compactItems([
     t('approvals.createdBy', { name: createdBy.displayName }),
-    invoiceCount > 0 ? t('payments.invoiceCount', { count: invoiceCount }) : t(`payments.types.${type}`),
+    invoiceCount > 0 ? t('invoices.count', { count: invoiceCount }) : t(`payments.types.${type}`),
     executionDate > today && t('approvals.scheduledFor', { date: format.formatDate(executionDate) }),
   ]).join(' · ');
 }

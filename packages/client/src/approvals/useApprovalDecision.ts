@@ -13,7 +13,7 @@ export function useDecisionBlocks(approval: ApprovalSummary | ApprovalDetail) {
   const isApprover = useProfile().user.roles.includes('approver');
   const approveBlock = useWriteBlock({ blocksRootedDevice: true });
   const rejectBlock = useWriteBlock();
-  const roleBlock = approval.canDecide ? null : t(isApprover ? 'approvals.ownPayment' : 'approvals.approverOnly');
+  const roleBlock = approval.canDecide ? null : t(isApprover ? 'errors.OWN_PAYMENT' : 'approvals.approverOnly');
   const fundsBlock = 'quote' in approval && !approval.hasSufficientFunds ? t('errors.INSUFFICIENT_FUNDS') : null;
   return { approveBlock: roleBlock ?? approveBlock ?? fundsBlock, rejectBlock: roleBlock ?? rejectBlock };
 }
@@ -58,13 +58,4 @@ export function useApproveOrder() {
   }
 
   return { approveOrder, pendingOrderId: mutation.isPending ? mutation.variables.orderId : null };
-}
-
-/** The caller shows `error`, because the reason is typed in a dialog that covers toasts. */
-export function useRejectOrder() {
-  const { t } = useTranslation();
-  const { showSuccess } = useToast();
-  return useMutation(
-    useApi().approvals.rejectOrder.mutationOptions({ onSuccess: () => showSuccess(t('approvals.rejected')) }),
-  );
 }

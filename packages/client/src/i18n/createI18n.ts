@@ -1,5 +1,5 @@
 import { DEFAULT_PREFERENCES, LANGUAGES, type Language } from '@bank/contract';
-import { createInstance, type BackendModule, type i18n as I18n, type ParseKeys, type TFunction } from 'i18next';
+import { createInstance, type BackendModule, type i18n as I18n, type TFunction } from 'i18next';
 import type { translations as english } from './locales/en';
 import type { Translation } from './translation';
 
@@ -10,7 +10,7 @@ declare module 'i18next' {
 }
 
 export type Translate = TFunction;
-export type TranslationKey = ParseKeys;
+
 export type TranslationLoader = (language: Language) => Promise<Translation<typeof english>>;
 
 /** Returns the first supported language among BCP 47 `languageTags`. */

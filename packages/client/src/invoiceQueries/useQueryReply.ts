@@ -1,17 +1,25 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import * as v from 'valibot';
 import { useApi } from '../api';
-import { useResultToasts } from '../forms';
+import { useResultToasts, useRetainedValues } from '../forms';
 import { useTranslation } from '../i18n';
 import { useToast, useWriteBlock } from '../session';
 import { checkMessage } from './checkMessage';
 import { useIdempotencyKey } from './useIdempotencyKey';
 
+const valuesSchema = v.object({ text: v.string() });
+
 export function useQueryReply(queryId: string, onSent?: () => void) {
   const { t } = useTranslation();
   const { showSuccess } = useToast();
   const { getKey, resetKey } = useIdempotencyKey();
-  const [text, setText] = useState('');
+  const [{ text }, updateValues] = useRetainedValues({
+    storageKey: `queryReply/${queryId}`,
+    formId: queryId,
+    schema: valuesSchema,
+    createValues: () => ({ text: '' }),
+  });
+  const setText = (text: string) => updateValues({ text });
   const { isValid, counter, tooLongError } = checkMessage(t, text, 1);
   const mutation = useMutation(
     useApi().invoiceQueries.replyToQuery.mutationOptions({

@@ -93,12 +93,18 @@ function listTierItems({ t, format, today }: Presentation, invoice: InvoiceDetai
   }));
 }
 
+function describePriceIncreases({ t }: Presentation, { lines }: InvoiceDetail): TonedLabel | null {
+  const count = lines.filter(({ priceIncrease }) => priceIncrease).length;
+  return count > 0 ? { label: t('invoices.lines.priceIncreaseCount', { count }), tone: 'warning' } : null;
+}
+
 export function describeInvoice(presentation: Presentation, invoice: InvoiceDetail) {
   const { t, format } = presentation;
   return {
     status: describeInvoiceStatus(presentation, invoice),
     headline: describeHeadline(presentation, invoice),
     discount: describeDiscountDeadline(presentation, invoice),
+    priceIncreases: describePriceIncreases(presentation, invoice),
     notices: listInvoiceNotices(presentation, invoice),
     generalItems: listGeneralItems(presentation, invoice),
     amountItems: listAmountItems(presentation, invoice),

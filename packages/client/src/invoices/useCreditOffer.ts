@@ -1,4 +1,4 @@
-import type { InvoiceDetail } from '@bank/contract';
+import type { InvoiceSummary } from '@bank/contract';
 import { calculateAmountDue, findInvoiceBlock, getMinimumMoney } from '@bank/domain';
 import { useMutation } from '@tanstack/react-query';
 import { useApi } from '../api';
@@ -7,7 +7,7 @@ import { useToast, useWriteBlock } from '../session';
 import { useInvoiceOverview } from './useInvoiceOverview';
 
 /** Returns the offer to apply unused credit to `invoice`, or null when there is none to apply. */
-export function useCreditOffer(invoice: InvoiceDetail) {
+export function useCreditOffer(invoice: InvoiceSummary) {
   const { t, format, today } = usePresentation();
   const { showSuccess, showError } = useToast();
   const blockReason = useWriteBlock({ role: 'payer', blocksRootedDevice: true, requiresPhone: true });
@@ -22,7 +22,8 @@ export function useCreditOffer(invoice: InvoiceDetail) {
   const amount = format.formatMoney(getMinimumMoney(credit, calculateAmountDue(invoice, today).amountDue));
   return {
     message: t('invoices.credit.available', { amount: format.formatMoney(credit) }),
-    actionLabel: t('invoices.credit.apply', { amount }),
+    confirmLabel: t('invoices.credit.apply', { amount }),
+    actionLabel: t('invoices.credit.applyTo', { amount, number: invoice.number }),
     confirmation: t('invoices.credit.confirmation', { amount, number: invoice.number }),
     blockReason,
     isApplying: mutation.isPending,

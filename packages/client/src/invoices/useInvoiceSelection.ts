@@ -22,6 +22,7 @@ export interface InvoiceSelection {
   /** Takes one invoice, a range or all rows. A refusal is shown in a toast. */
   setSelected: (invoices: readonly InvoiceSummary[], isSelected: boolean) => void;
   clearSelection: () => void;
+  getInvoiceIds: () => string[];
 }
 
 /** The result is stable and causes no render: rows and the summary subscribe individually. */
@@ -37,6 +38,7 @@ export function useInvoiceSelection(): InvoiceSelection {
         if (errorCode) showError(errorCode);
       },
       clearSelection: () => store.setState(store.getInitialState()),
+      getInvoiceIds: () => [...store.getState().invoicesById.keys()],
     }),
     [store, showError],
   );
@@ -46,11 +48,19 @@ export function useIsInvoiceSelected({ store }: InvoiceSelection, invoiceId: str
   return useStore(store, ({ invoicesById }) => invoicesById.has(invoiceId));
 }
 
-/** Describes the selection, or returns null when it is empty. While mounted, it follows changes on the server. */
-export function useSelectionSummary({ store }: InvoiceSelection) {
-  const { t, format, today } = usePresentation();
-  const { invoicesById } = useStore(store);
+export type SelectionSnapshot = ReadonlyMap<string, InvoiceSummary>;
 
+export function useSelectionSnapshot({ store }: InvoiceSelection): SelectionSnapshot {
+  return useStore(store).invoicesById;
+}
+
+export function useSelectionSummary(selection: InvoiceSelection) {
+  return useSnapshotSummary(selection, useSelectionSnapshot(selection));
+}
+
+/** Describes the selection, or returns null when it is empty. While mounted, it follows changes on the server. */
+export function useSnapshotSummary({ store }: InvoiceSelection, invoicesById: SelectionSnapshot) {
+  const { t, format, today } = usePresentation();
   const lookupIds = [...useDebouncedValue(invoicesById, LOOKUP_DELAY_MS).keys()];
   const currentInvoices = useQuery(
     useApi().invoices.findInvoices.queryOptions({

@@ -22,6 +22,7 @@ export function describeRunReason(
   if (reason === 'blocked')
     return { label: t(`runs.reasons.${findInvoiceBlock(invoice) ?? 'INVOICE_RESERVED'}`), tone: 'neutral' };
   const values = {
+    currency: invoice.outstanding.currency,
     dueDate: format.formatDayMonth(invoice.dueDate),
     discount: format.formatMoney(discount),
     until: format.formatDayMonth(tier?.until ?? today),
@@ -38,7 +39,7 @@ export function describeBudget(
   const describeDeduction = (label: string, amount: Money) =>
     amount.minorUnits > 0 && { label, value: format.formatSignedMoney(negateMoney(amount)) };
   return compactItems<DetailItem>([
-    { label: t('runs.available'), value: format.formatMoney(available) },
+    { label: t('accounts.available'), value: format.formatMoney(available) },
     describeDeduction(t('runs.committed'), committed),
     describeDeduction(t('runs.cashToKeep'), cashToKeep),
     { label: t('runs.budget'), value: format.formatMoney(budget), isTotal: true },
@@ -47,8 +48,8 @@ export function describeBudget(
 
 export function describeRunNotices(
   { t, format }: Presentation,
-  { unusedCredit }: RunSuggestion,
   { amountOverBudget, omittedDueCount }: RunSummary,
+  credits: readonly Money[],
 ): NoticeContent[] {
   return compactItems<NoticeContent>([
     amountOverBudget.minorUnits > 0 && {
@@ -56,9 +57,9 @@ export function describeRunNotices(
       message: t('runs.overBudget', { amount: format.formatMoney(amountOverBudget) }),
     },
     omittedDueCount > 0 && { tone: 'warning', message: t('runs.dueLeftOut', { count: omittedDueCount }) },
-    unusedCredit.minorUnits > 0 && {
+    ...credits.map((credit): NoticeContent => ({
       tone: 'neutral',
-      message: t('runs.unusedCredit', { amount: format.formatMoney(unusedCredit) }),
-    },
+      message: t('runs.unusedCredit', { amount: format.formatMoney(credit) }),
+    })),
   ]);
 }

@@ -1,6 +1,6 @@
 import { createMoney } from '@bank/domain';
 import { expect, test } from 'vitest';
-import { createRunRows, summarizeRun } from './runSelection';
+import { createRunRows, listCreditInvoices, summarizeRun } from './runSelection';
 
 const today = '2027-01-07';
 const toEuros = (minorUnits) => createMoney(minorUnits, 'EUR');
@@ -51,4 +51,10 @@ test('never selects a blocked invoice or one in another currency', () => {
     overrides: { other_currency: true },
   });
   expect(listIds(summary.selectedRows)).toEqual(['can_wait']);
+});
+
+test('offers credit to a selected invoice, or else to the first payable one in its currency', () => {
+  const credits = ['EUR', 'GBP', 'USD'].map((currency) => createMoney(500, currency));
+  const { selectedRows } = summarizeSelection({ overrides: { due: false } });
+  expect(listCreditInvoices(credits, selectedRows, rows).map(({ id }) => id)).toEqual(['discount', 'other_currency']);
 });

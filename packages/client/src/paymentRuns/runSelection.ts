@@ -8,6 +8,7 @@ import {
   subtractMoney,
   sumMoney,
   type AmountDue,
+  type Money,
   type RunReason,
 } from '@bank/domain';
 
@@ -69,4 +70,16 @@ export function summarizeRun(rows: readonly RunRow[], selection: RunSelection, {
     omittedDueCount: rows.filter((row) => row.reason === 'due_over_budget' && !isRowSelected(row, selection)).length,
     errorCode: findErrorCode(),
   } as const;
+}
+
+/** Returns, for each currency in `credits`, the invoice to which that credit is offered: a selected one if possible. */
+export function listCreditInvoices(
+  credits: readonly Money[],
+  selectedRows: readonly RunRow[],
+  rows: readonly RunRow[],
+): InvoiceSummary[] {
+  return credits.flatMap(({ currency }) => {
+    const acceptsCredit = (row: RunRow) => row.reason !== 'blocked' && row.amountDue.currency === currency;
+    return (selectedRows.find(acceptsCredit) ?? rows.find(acceptsCredit))?.invoice ?? [];
+  });
 }

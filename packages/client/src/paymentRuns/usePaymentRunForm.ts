@@ -1,10 +1,11 @@
-import { addDays, BASE_CURRENCY, parseNonNegativeAmount } from '@bank/domain';
+import { addDays } from '@bank/domain';
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 import * as v from 'valibot';
 import { useApi } from '../api';
 import { useRetainedValues } from '../forms';
 import { useErrorMessage } from '../i18n';
+import { useInvoiceOverview } from '../invoices';
 import {
   createOrderValues,
   ORDER_FORM_STORAGE_KEY,
@@ -14,15 +15,17 @@ import {
   type OrderTemplate,
 } from '../payments';
 import { usePresentation } from '../presentation';
-import { useCreateId } from '../session';
+import { useClient, useCreateId } from '../session';
 import { describeBudget, describeRunNotices } from './describeRun';
-import { createRunRows, isRowSelected, summarizeRun, type RunRow } from './runSelection';
+import { createRunRows, isRowSelected, listCreditInvoices, summarizeRun, type RunRow } from './runSelection';
+import { useCashToKeep } from './useCashToKeep';
 
 const DEFAULT_RUN_INTERVAL_DAYS = 7;
 
 const valuesSchema = v.object({
   ...orderValueEntries,
-  cashToKeepText: v.string(),
+  /** Null follows the amount remembered for the source account. */
+  cashToKeepText: v.nullable(v.string()),
   nextRunDate: v.nullable(v.string()),
   usesDraftSelection: v.boolean(),
   overrides: v.record(v.string(), v.boolean()),
@@ -38,28 +41,28 @@ export type PaymentRunForm = ReturnType<typeof usePaymentRunForm>;
 
 export function usePaymentRunForm({ currency: preferredCurrency, template = null }: PaymentRunOptions = {}) {
   const presentation = usePresentation();
-  const { format, today } = presentation;
+  const { t, format, today } = presentation;
   const createId = useCreateId();
   const getErrorMessage = useErrorMessage();
+  const isPhone = useClient().platform === 'phone';
+  const credits = useInvoiceOverview().data?.unusedCredit ?? [];
   const [values, updateValues] = useRetainedValues({
     storageKey: ORDER_FORM_STORAGE_KEY,
     formId: `run/${template?.paymentId ?? ''}`,
     schema: valuesSchema,
     createValues: () => ({
       ...createOrderValues(template, createId),
-      cashToKeepText: '',
+      cashToKeepText: null,
       nextRunDate: null,
       usesDraftSelection: template !== null,
       overrides: {},
     }),
   });
-  const { accounts, sourceAccount, setSourceAccountId, maxExecutionDate } = useOrderFields(
-    values,
-    updateValues,
-    preferredCurrency,
+  const { accounts, sourceAccount, maxExecutionDate } = useOrderFields(values, updateValues, preferredCurrency);
+  const { currency, cashToKeep, cashToKeepText, rememberCashToKeep } = useCashToKeep(
+    sourceAccount,
+    values.cashToKeepText,
   );
-  const currency = sourceAccount?.currency ?? BASE_CURRENCY;
-  const cashToKeep = parseNonNegativeAmount(values.cashToKeepText.trim() || '0', currency, format.locale);
   const nextRunDate =
     values.nextRunDate !== null && values.nextRunDate > today
       ? values.nextRunDate
@@ -111,10 +114,14 @@ export function usePaymentRunForm({ currency: preferredCurrency, template = null
     errorCode: cashToKeep.ok ? (summary?.errorCode ?? null) : cashToKeep.errorCode,
     accounts,
     sourceAccount,
-    setSourceAccountId,
+    setSourceAccountId: (sourceAccountId: string) => {
+      rememberCashToKeep();
+      updateValues({ sourceAccountId, cashToKeepText: null });
+    },
     currency,
     cashToKeep: cashToKeep.ok ? cashToKeep.value : null,
-    cashToKeepText: values.cashToKeepText,
+    cashToKeepText,
+    rememberCashToKeep,
     cashToKeepError: cashToKeep.ok ? null : getErrorMessage(cashToKeep.errorCode),
     setCashToKeepText: (cashToKeepText: string) => updateValues({ cashToKeepText }),
     nextRunDate,
@@ -123,10 +130,20 @@ export function usePaymentRunForm({ currency: preferredCurrency, template = null
     setNextRunDate: (nextRunDate: string) => updateValues({ nextRunDate }),
     rows,
     summary,
+    selectionLabel: t('runs.selectedCount', {
+      selected: format.formatCount(summary?.selectedRows.length ?? 0),
+      total: format.formatCount(rows.length),
+    }),
+    savingLabel: summary?.discount.minorUnits
+      ? t('runs.saves', { amount: format.formatMoney(summary.discount) })
+      : null,
     budgetItems: suggestion && cashToKeep.ok ? describeBudget(presentation, suggestion, cashToKeep.value) : [],
-    notices: suggestion && summary ? describeRunNotices(presentation, suggestion, summary) : [],
+    // The phone offers to apply credit, and the desktop refers to the phone.
+    notices: summary ? describeRunNotices(presentation, summary, isPhone ? [] : credits) : [],
+    creditInvoices: listCreditInvoices(credits, summary?.selectedRows ?? [], rows),
     isSelected: (row: RunRow) => isRowSelected(row, selection),
     setSelected,
+    hasChanges: Object.keys(values.overrides).length > 0,
     isSelectionEdited: rows.some((row) => isRowSelected(row, selection) !== row.isSuggested),
     resetSelection: () => updateValues({ overrides: {}, usesDraftSelection: false }),
   };

@@ -29,8 +29,7 @@ export function describePaymentStatus(presentation: Presentation, payment: Payme
 
 /** Returns what the payment is for, in one short line. */
 export function describePurpose({ t }: Presentation, { invoiceCount, reference, type }: PaymentSummary): string {
-  if (invoiceCount > 1 || (invoiceCount === 1 && reference === ''))
-    return t('payments.invoiceCount', { count: invoiceCount });
+  if (invoiceCount > 1 || (invoiceCount === 1 && reference === '')) return t('invoices.count', { count: invoiceCount });
   return reference || t(`payments.types.${type}`);
 }
 
@@ -82,6 +81,21 @@ export function describeOrderResult(presentation: Presentation, payments: readon
   };
 }
 
+/** Adds the cause of a rejection or an automatic cancellation, which only the history holds. */
+function explainPayment(presentation: Presentation, payment: PaymentDetail): NoticeContent {
+  const { t } = presentation;
+  const notice = explainState(presentation, getPaymentState(payment), payment);
+  const event = payment.history.at(-1);
+  if (event?.type === 'cancelled_by_invoice_change' || event?.type === 'recalculated') {
+    return { ...notice, title: t(`payments.events.${event.type}`) };
+  }
+  if (event?.type !== 'rejected' || !event.note) return notice;
+  return {
+    ...notice,
+    title: t('payments.detail.rejectionReason', { name: event.actorName ?? '', reason: event.note }),
+  };
+}
+
 export interface PaymentDescription extends OrderDescription {
   status: TonedLabel;
   history: { title: string; caption: string; note: string | null }[];
@@ -106,13 +120,9 @@ export function describePayment(
     status: describeState(presentation, state),
     total: amount,
     recipientName: payment.destination.name,
-    notices: state === 'executed' ? [] : [explainState(presentation, state, payment)],
+    notices: state === 'executed' ? [] : [explainPayment(presentation, payment)],
     termItems: compactItems<DetailItem>([
       ...describeTerms(presentation, [payment], sourceAccount),
-      payment.invoiceCount > payment.allocations.length && {
-        label: t('common.sections.invoices'),
-        value: format.formatCount(payment.invoiceCount),
-      },
       { label: t('payments.fields.createdBy'), value: payment.createdBy.displayName },
       approvedBy && { label: t('payments.fields.approvedBy'), value: approvedBy.displayName },
       processorRef !== null && { label: t('payments.fields.processorRef'), value: processorRef },

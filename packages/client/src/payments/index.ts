@@ -1,6 +1,5 @@
 export {
   describeOrderResult,
-  describePayment,
   describePaymentStatus,
   describePurpose,
   type PaymentDescription,
@@ -27,6 +26,7 @@ export {
 export { useOrderReview, useOrderTemplate } from './useOrderReview';
 export { useOrderSubmission } from './useOrderSubmission';
 export { usePayInvoicesForm, type PayInvoicesForm } from './usePayInvoicesForm';
+export { usePaymentDescription } from './usePaymentDescription';
 export {
   useCancelPayment,
   useDiscardDraft,

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { getErrorCode, isAccessRefusal, isServerRefusal } from '../api';
 import { findReviewBlock, type Order } from './order';
 
-export interface SubmissionAttempt extends Order {
+interface SubmissionAttempt extends Order {
   attemptId: string;
 }
 

@@ -98,6 +98,8 @@ export function usePayInvoicesForm({ invoiceIds = [], template = null }: PayInvo
         debit: format.formatMoney(quote.totalDebit),
         fee: format.formatMoney(quote.fee),
       }),
+    /** The invoice to which unused credit is offered. */
+    creditInvoice: preview.lines.find(({ blockCode }) => !blockCode)?.invoice,
     hasTypedInput: preview.lines.some(({ amountText }) => amountText),
     notices: compactItems<NoticeContent>([
       lostDiscount && describeLostDiscount(presentation, lostDiscount),

@@ -38,10 +38,6 @@ export function useIsRooted(): boolean {
   return useClient().isRooted;
 }
 
-export function usePlatform(): Client['platform'] {
-  return useClient().platform;
-}
-
 export function useCreateId(): () => string {
   return useClient().adapters.createId;
 }

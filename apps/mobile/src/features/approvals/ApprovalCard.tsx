@@ -24,9 +24,9 @@ export function ApprovalCard({ approval, children }: { approval: ApprovalSummary
           <Text variant="secondary" color="textMuted">
             {describeApprovalOrigin(presentation, approval)}
           </Text>
-          {describeApprovalDiscounts(presentation, approval).map(({ message }) => (
+          {describeApprovalDiscounts(presentation, approval).map(({ title, message }) => (
             <Text key={message} variant="secondary" weight="medium" color="warning" style={styles.warning}>
-              {message}
+              {title ? `${title}. ${message}` : message}
             </Text>
           ))}
         </ListRow>

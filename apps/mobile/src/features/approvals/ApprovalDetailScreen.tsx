@@ -1,4 +1,4 @@
-import { describeApproval, useApproval, useApproveOrder } from '@bank/client/approvals';
+import { describeApproval, useApproval, useApproveOrder, useRejectionForm } from '@bank/client/approvals';
 import { usePresentation } from '@bank/client/presentation';
 import type { ApprovalDetail } from '@bank/contract';
 import { Redirect, useLocalSearchParams } from 'expo-router';
@@ -14,11 +14,12 @@ export function ApprovalDetailScreen() {
   const { orderId } = useLocalSearchParams<{ orderId: string }>();
   const { query, isDecided } = useApproval(orderId);
   const { approveOrder, pendingOrderId } = useApproveOrder();
-  const [step, setStep] = useState<'reading' | 'rejecting' | 'decided'>('reading');
-  if (isDecided || step === 'decided') return <Redirect href={`/orders/${orderId}`} />;
+  const rejectionForm = useRejectionForm(orderId);
+  const [isApproved, setIsApproved] = useState(false);
+  if (isDecided || isApproved) return <Redirect href={`/orders/${orderId}`} />;
 
   async function approveDetail(shownApproval: ApprovalDetail) {
-    if ((await approveOrder(shownApproval)) === 'decided') setStep('decided');
+    if ((await approveOrder(shownApproval)) === 'decided') setIsApproved(true);
   }
 
   const approval = query.data;
@@ -28,7 +29,7 @@ export function ApprovalDetailScreen() {
       approveLabel={t('approvals.approveAmount', { amount: format.formatMoney(approval.quote.total) })}
       isApproving={pendingOrderId !== null}
       onApprove={() => void approveDetail(approval)}
-      onReject={() => setStep('rejecting')}
+      onReject={() => rejectionForm.openForm(orderId)}
     />
   );
   return (
@@ -41,7 +42,7 @@ export function ApprovalDetailScreen() {
       <QueryView query={query}>
         {(data) => <OrderSummary description={describeApproval(presentation, data)} />}
       </QueryView>
-      {approval && step === 'rejecting' && <RejectSheet approval={approval} onClose={() => setStep('reading')} />}
+      {approval && <RejectSheet approval={approval} form={rejectionForm} />}
     </Screen>
   );
 }

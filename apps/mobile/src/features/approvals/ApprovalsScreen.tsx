@@ -1,10 +1,9 @@
-import { useApprovalList, useApproveOrder } from '@bank/client/approvals';
+import { useApprovalList, useApproveOrder, useRejectionForm } from '@bank/client/approvals';
 import { useTranslation } from '@bank/client/i18n';
 import type { ApprovalSummary } from '@bank/contract';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
-import { useState } from 'react';
 import { EmptyState, IconButton, PagedList, Screen } from '../../ui';
 import { ApprovalCard } from './ApprovalCard';
 import { DecisionButtons } from './DecisionButtons';
@@ -14,7 +13,8 @@ export function ApprovalsScreen() {
   const { t } = useTranslation();
   const query = useApprovalList();
   const { approveOrder, pendingOrderId } = useApproveOrder();
-  const [approvalToReject, setApprovalToReject] = useState<ApprovalSummary | null>(null);
+  const rejectionForm = useRejectionForm('list');
+  const approvalToReject = query.data?.find(({ orderId }) => orderId === rejectionForm.openOrderId);
 
   async function approveRow(approval: ApprovalSummary) {
     const outcome = await approveOrder(approval);
@@ -24,7 +24,7 @@ export function ApprovalsScreen() {
 
   return (
     <Screen
-      title={t('approvals.title')}
+      title={t('common.sections.approvals')}
       isTab
       isScrollable={false}
       dataUpdatedAt={query.dataUpdatedAt}
@@ -43,13 +43,13 @@ export function ApprovalsScreen() {
               approveLabel={t('approvals.approve')}
               isApproving={pendingOrderId === approval.orderId}
               onApprove={() => void approveRow(approval)}
-              onReject={() => setApprovalToReject(approval)}
+              onReject={() => rejectionForm.openForm(approval.orderId)}
             />
           </ApprovalCard>
         )}
         emptyState={<EmptyState icon={CircleCheck} title={t('approvals.empty')} message={t('approvals.emptyHint')} />}
       />
-      {approvalToReject && <RejectSheet approval={approvalToReject} onClose={() => setApprovalToReject(null)} />}
+      {approvalToReject && <RejectSheet approval={approvalToReject} form={rejectionForm} />}
     </Screen>
   );
 }

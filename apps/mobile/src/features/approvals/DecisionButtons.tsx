@@ -1,7 +1,7 @@
 import { useDecisionBlocks } from '@bank/client/approvals';
 import { useTranslation } from '@bank/client/i18n';
 import type { ApprovalDetail, ApprovalSummary } from '@bank/contract';
-import { Button, ButtonRow, Text } from '../../ui';
+import { Button, ButtonRow, DisabledReason } from '../../ui';
 
 interface DecisionButtonsProps {
   approval: ApprovalSummary | ApprovalDetail;
@@ -16,11 +16,7 @@ export function DecisionButtons({ approval, approveLabel, isApproving, onApprove
   const { approveBlock, rejectBlock } = useDecisionBlocks(approval);
   return (
     <>
-      {approveBlock !== null && (
-        <Text variant="secondary" color="textMuted" align="center">
-          {approveBlock}
-        </Text>
-      )}
+      <DisabledReason reason={approveBlock} />
       {approval.canDecide && (
         <ButtonRow>
           <Button

@@ -1,27 +1,28 @@
-import { useRejectOrder } from '@bank/client/approvals';
-import { useErrorMessage } from '@bank/client/i18n';
+import type { RejectionForm } from '@bank/client/approvals';
 import { usePresentation } from '@bank/client/presentation';
-import { useWriteBlock } from '@bank/client/session';
 import { MAX_REJECTION_REASON_LENGTH, type ApprovalSummary } from '@bank/contract';
-import { useState } from 'react';
 import { Button, Notice, Sheet, Text, TextField } from '../../ui';
 
-export function RejectSheet({ approval, onClose }: { approval: ApprovalSummary; onClose: () => void }) {
+export function RejectSheet({ approval, form }: { approval: ApprovalSummary; form: RejectionForm }) {
   const { t, format } = usePresentation();
-  const getErrorMessage = useErrorMessage();
-  const rejectMutation = useRejectOrder();
-  const [reason, setReason] = useState('');
+  const { orderId } = approval;
+  const reason = form.getReason(orderId);
   const rejectButton = (
     <Button
       label={t('approvals.rejectConfirm')}
       variant="danger"
-      disabledReason={useWriteBlock({})}
-      isLoading={rejectMutation.isPending}
-      onPress={() => rejectMutation.mutate({ orderId: approval.orderId, reason }, { onSuccess: onClose })}
+      disabledReason={form.blockReason}
+      isLoading={form.isRejecting}
+      onPress={() => form.rejectOrder(orderId)}
     />
   );
   return (
-    <Sheet isOpen title={t('approvals.rejectQuestion')} onClose={onClose} footer={rejectButton}>
+    <Sheet
+      isOpen={form.openOrderId === orderId}
+      title={t('approvals.rejectQuestion')}
+      onClose={form.closeForm}
+      footer={rejectButton}
+    >
       <Text color="textMuted">
         {t('payments.cancel.message', { amount: format.formatMoney(approval.total), name: approval.destination.name })}
       </Text>
@@ -32,9 +33,9 @@ export function RejectSheet({ approval, onClose }: { approval: ApprovalSummary; 
         maxLength={MAX_REJECTION_REASON_LENGTH}
         multiline
         value={reason}
-        onChangeText={setReason}
+        onChangeText={(text) => form.setReason(orderId, text)}
       />
-      {rejectMutation.isError && <Notice tone="danger" message={getErrorMessage(rejectMutation.error)} />}
+      {form.errorMessage ? <Notice tone="danger" message={form.errorMessage} /> : null}
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useTranslation } from 'react-i18next';
 import { IconButton, QueryView, Screen } from '../../ui';
+import { RootedWarning } from '../session/RootedWarning';
 import { HomeHeadline } from './HomeHeadline';
 import { HomeShortcuts } from './HomeShortcuts';
 import { HomeWidget } from './HomeWidget';
@@ -22,7 +23,8 @@ export function HomeScreen() {
       onRefresh={home.refetchAll}
       dataUpdatedAt={home.dataUpdatedAt}
     >
-      <QueryView query={home.widgetQueries.invoices} skeletonRowCount={2}>
+      <RootedWarning />
+      <QueryView query={{ ...home.widgetQueries.invoices, refetch: home.refetchAll }} skeletonRowCount={2}>
         {() => <HomeHeadline home={home} />}
       </QueryView>
       <HomeShortcuts />

@@ -11,7 +11,7 @@ import {
   ConfirmDialog,
   DiscardGuard,
   Notice,
-  QueryView,
+  PendingScreen,
   Screen,
   SelectField,
   TextField,
@@ -22,11 +22,7 @@ export function QueryScreen() {
   const { t } = useTranslation();
   const query = useInvoice(invoiceId);
   if (query.data) return <QueryForm invoice={query.data} initialLineIndex={lineIndex ? Number(lineIndex) : null} />;
-  return (
-    <Screen title={t('invoices.actions.query')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={t('invoices.actions.query')} query={query} />;
 }
 
 function QueryForm({ invoice, initialLineIndex }: { invoice: InvoiceDetail; initialLineIndex: number | null }) {

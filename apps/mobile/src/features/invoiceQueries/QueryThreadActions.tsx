@@ -2,7 +2,7 @@ import { useErrorMessage } from '@bank/client/i18n';
 import { useCloseQuery, useQueryReply } from '@bank/client/invoiceQueries';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, ConfirmDialog, DiscardGuard, Sheet, Text, TextField } from '../../ui';
+import { Button, ButtonRow, ConfirmDialog, DisabledReason, DiscardGuard, Sheet, TextField } from '../../ui';
 
 export function QueryThreadActions({ queryId }: { queryId: string }) {
   const { t } = useTranslation();
@@ -25,13 +25,13 @@ export function QueryThreadActions({ queryId }: { queryId: string }) {
 
   return (
     <>
-      {reply.blockReason !== null && (
-        <Text variant="secondary" color="textMuted" align="center">
-          {reply.blockReason}
-        </Text>
-      )}
+      <DisabledReason reason={reply.blockReason} />
       <ButtonRow>
-        <Button {...buttonProps} label={t('queries.thread.reply')} onPress={() => setOpenDialog('reply')} />
+        <Button
+          {...buttonProps}
+          label={t(reply.text === '' ? 'queries.thread.reply' : 'queries.thread.continueReply')}
+          onPress={() => setOpenDialog('reply')}
+        />
         <Button
           {...buttonProps}
           label={t('queries.thread.close')}

@@ -1,10 +1,10 @@
 import { useCreditOffer } from '@bank/client/invoices';
-import type { InvoiceDetail } from '@bank/contract';
-import { useState } from 'react';
+import type { InvoiceSummary } from '@bank/contract';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog, Notice } from '../../ui';
 
-export function CreditOffer({ invoice }: { invoice: InvoiceDetail }) {
+export const CreditOffer = memo(function CreditOffer({ invoice }: { invoice: InvoiceSummary }) {
   const { t } = useTranslation();
   const offer = useCreditOffer(invoice);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -19,7 +19,7 @@ export function CreditOffer({ invoice }: { invoice: InvoiceDetail }) {
         isOpen={isConfirming}
         title={t('invoices.credit.title')}
         message={offer.confirmation}
-        confirmLabel={offer.actionLabel}
+        confirmLabel={offer.confirmLabel}
         onConfirm={() => {
           setIsConfirming(false);
           offer.applyCredit();
@@ -28,4 +28,4 @@ export function CreditOffer({ invoice }: { invoice: InvoiceDetail }) {
       />
     </>
   );
-}
+});

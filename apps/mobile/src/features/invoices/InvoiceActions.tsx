@@ -4,7 +4,7 @@ import { usePaymentBlock } from '@bank/client/payments';
 import { useWriteBlock } from '@bank/client/session';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, Text } from '../../ui';
+import { Button, ButtonRow, DisabledReason } from '../../ui';
 
 export function InvoiceActions({ invoiceId, view }: { invoiceId: string; view: InvoiceView }) {
   const { t } = useTranslation();
@@ -14,11 +14,7 @@ export function InvoiceActions({ invoiceId, view }: { invoiceId: string; view: I
   const blockReason = queryBlock ?? (view.isUnpaid ? paymentBlock : null);
   return (
     <>
-      {blockReason !== null && (
-        <Text variant="secondary" color="textMuted" align="center">
-          {blockReason}
-        </Text>
-      )}
+      <DisabledReason reason={blockReason} />
       <ButtonRow>
         <Button
           label={t('invoices.actions.query')}

@@ -3,7 +3,7 @@ import { describeInvoice, useInvoice } from '@bank/client/invoices';
 import { usePresentation } from '@bank/client/presentation';
 import { useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
-import { IconButton, PagedList, QueryView, Screen, Section } from '../../ui';
+import { IconButton, PagedList, PendingScreen, Screen, Section } from '../../ui';
 import { QueryHistory } from '../invoiceQueries/QueryHistory';
 import { CreditOffer } from './CreditOffer';
 import { InvoiceActions } from './InvoiceActions';
@@ -19,18 +19,12 @@ export function InvoiceDetailScreen() {
   const { downloadPdf, isDownloading } = useInvoicePdf(invoiceId);
 
   const invoice = query.data;
-  if (!invoice) {
-    return (
-      <Screen title={t('invoices.invoice')}>
-        <QueryView query={query}>{() => null}</QueryView>
-      </Screen>
-    );
-  }
+  if (!invoice) return <PendingScreen title={t('invoices.invoice')} query={query} />;
 
   const view = describeInvoice(presentation, invoice);
   const header = (
     <>
-      <InvoiceHeadline invoice={invoice} view={view} />
+      <InvoiceHeadline view={view} />
       <CreditOffer invoice={invoice} />
       <QueryHistory invoice={invoice} />
       <InvoiceSections invoice={invoice} view={view} />

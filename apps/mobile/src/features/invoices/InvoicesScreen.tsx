@@ -33,6 +33,7 @@ export function InvoicesScreen() {
       isTab
       title={t('common.sections.invoices')}
       toolbar={toolbar}
+      bottomBar={<SelectionBar selection={selection} />}
       isScrollable={false}
       dataUpdatedAt={query.dataUpdatedAt}
     >
@@ -44,7 +45,6 @@ export function InvoicesScreen() {
         renderItem={(invoice) => <InvoiceRow invoice={invoice} selection={selection} />}
         emptyState={<EmptyState icon={FileText} {...emptyState} />}
       />
-      <SelectionBar selection={selection} />
     </Screen>
   );
 }

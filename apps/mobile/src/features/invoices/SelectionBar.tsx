@@ -1,15 +1,32 @@
 import { spacing } from '@bank/client/design';
-import { useSelectionSummary, type InvoiceSelection } from '@bank/client/invoices';
+import {
+  useSelectionSnapshot,
+  useSnapshotSummary,
+  type InvoiceSelection,
+  type SelectionSnapshot,
+} from '@bank/client/invoices';
 import { usePaymentBlock } from '@bank/client/payments';
 import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, ScreenFooter, Text } from '../../ui';
 
 export function SelectionBar({ selection }: { selection: InvoiceSelection }) {
+  // A tapped checkbox is painted before the totals render.
+  const snapshot = useDeferredValue(useSelectionSnapshot(selection));
+  return <SelectionTotals selection={selection} snapshot={snapshot} />;
+}
+
+interface SelectionTotalsProps {
+  selection: InvoiceSelection;
+  snapshot: SelectionSnapshot;
+}
+
+const SelectionTotals = memo(function SelectionTotals({ selection, snapshot }: SelectionTotalsProps) {
   const { t } = useTranslation();
-  const summary = useSelectionSummary(selection);
+  const summary = useSnapshotSummary(selection, snapshot);
   const blockReason = usePaymentBlock();
   if (!summary) return null;
   return (
@@ -30,11 +47,11 @@ export function SelectionBar({ selection }: { selection: InvoiceSelection }) {
       <Button
         label={t('invoices.selection.pay')}
         disabledReason={blockReason}
-        onPress={() => router.push(`/pay/invoices?ids=${summary.invoiceIds.join(',')}`)}
+        onPress={() => router.push(`/pay/invoices?ids=${selection.getInvoiceIds().join(',')}`)}
       />
     </ScreenFooter>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.xs, marginRight: -spacing.md },

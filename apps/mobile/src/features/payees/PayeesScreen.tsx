@@ -16,7 +16,7 @@ export function PayeesScreen() {
   const payees = query.data ?? [];
   return (
     <Screen
-      title={t('payees.title')}
+      title={t('common.sections.payees')}
       isScrollable={false}
       dataUpdatedAt={query.dataUpdatedAt}
       toolbar={

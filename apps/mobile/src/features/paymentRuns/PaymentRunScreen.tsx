@@ -1,17 +1,13 @@
 import { useErrorMessage, useTranslation } from '@bank/client/i18n';
 import { usePaymentRunForm, type PaymentRunForm } from '@bank/client/paymentRuns';
 import { usePaymentBlock, type OrderTemplate } from '@bank/client/payments';
-import { usePresentation } from '@bank/client/presentation';
 import { useLocalSearchParams } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { View } from 'react-native';
-import { AmountText, Button, DiscardGuard, EmptyState, IconButton, PagedList, Screen, SplitLine, Text } from '../../ui';
-import { NoticeList } from '../payments/NoticeList';
+import { AmountText, Button, DiscardGuard, IconButton, Screen, SplitLine, Text } from '../../ui';
 import { TemplateLoader } from '../payments/TemplateLoader';
 import { useOpenReview } from '../payments/useOpenReview';
-import { RunInvoiceRow } from './RunInvoiceRow';
-import { RunSettings } from './RunSettings';
+import { RunInvoiceList } from './RunInvoiceList';
 
 export function PaymentRunScreen() {
   const { t } = useTranslation();
@@ -33,26 +29,15 @@ function RunForm({ template }: { template: OrderTemplate | null }) {
       }
       footer={form.rows.length > 0 && <RunFooter form={form} />}
     >
-      <DiscardGuard hasChanges={form.isSelectionEdited} />
-      <PagedList
-        query={form.query}
-        items={form.rows}
-        getKey={({ invoice }) => invoice.id}
-        renderItem={(row) => <RunInvoiceRow row={row} isSelected={form.isSelected(row)} onChange={form.setSelected} />}
-        header={
-          <>
-            <RunSettings form={form} />
-            <NoticeList notices={form.notices} />
-          </>
-        }
-        emptyState={<EmptyState icon={CircleCheck} title={t('runs.empty')} message={t('runs.emptyHint')} />}
-      />
+      <DiscardGuard hasChanges={form.hasChanges} />
+      <RunInvoiceList form={form} />
     </Screen>
   );
 }
 
-function RunFooter({ form: { summary, rows, order, errorCode } }: { form: PaymentRunForm }) {
-  const { t, format } = usePresentation();
+function RunFooter({ form }: { form: PaymentRunForm }) {
+  const { summary, selectionLabel, savingLabel, order, errorCode } = form;
+  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const paymentBlock = usePaymentBlock();
   const openReview = useOpenReview();
@@ -62,14 +47,11 @@ function RunFooter({ form: { summary, rows, order, errorCode } }: { form: Paymen
       <View aria-live="polite">
         <SplitLine end={<AmountText amount={summary.total} variant="title" />}>
           <Text variant="secondary" weight="medium" isTabular>
-            {t('runs.selectedCount', {
-              selected: format.formatCount(summary.selectedRows.length),
-              total: format.formatCount(rows.length),
-            })}
+            {selectionLabel}
           </Text>
-          {summary.discount.minorUnits > 0 && (
+          {savingLabel !== null && (
             <Text variant="secondary" color="positive" isTabular>
-              {t('runs.saves', { amount: format.formatMoney(summary.discount) })}
+              {savingLabel}
             </Text>
           )}
         </SplitLine>
@@ -79,6 +61,7 @@ function RunFooter({ form: { summary, rows, order, errorCode } }: { form: Paymen
         isDisabled={!order}
         disabledReason={paymentBlock ?? (errorCode && getErrorMessage(errorCode))}
         onPress={() => {
+          form.rememberCashToKeep();
           if (order) openReview(order);
         }}
       />

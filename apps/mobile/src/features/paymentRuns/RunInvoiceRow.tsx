@@ -1,7 +1,7 @@
 import { describeRunReason, type RunRow } from '@bank/client/paymentRuns';
 import { usePresentation } from '@bank/client/presentation';
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, startTransition, useOptimistic } from 'react';
 import { Checkbox, ListRow, Text } from '../../ui';
 
 interface RunInvoiceRowProps {
@@ -14,6 +14,16 @@ export const RunInvoiceRow = memo(function RunInvoiceRow({ row, isSelected, onCh
   const presentation = usePresentation();
   const { id, number } = row.invoice;
   const { label, tone } = describeRunReason(presentation, row);
+  const [isChecked, setIsChecked] = useOptimistic(isSelected);
+
+  // The checkbox is painted before the totals of the run render.
+  function handleChange(value: boolean): void {
+    startTransition(() => {
+      setIsChecked(value);
+      onChange([row], value);
+    });
+  }
+
   return (
     <ListRow
       title={number}
@@ -21,10 +31,10 @@ export const RunInvoiceRow = memo(function RunInvoiceRow({ row, isSelected, onCh
       onPress={() => router.push(`/invoices/${id}`)}
       leadingControl={
         <Checkbox
-          label={presentation.t('runs.selectInvoice', { number })}
-          isChecked={isSelected}
+          label={presentation.t('invoices.selection.select', { number })}
+          isChecked={isChecked}
           isDisabled={!row.isSelectable}
-          onChange={(isChecked) => onChange([row], isChecked)}
+          onChange={handleChange}
         />
       }
     >

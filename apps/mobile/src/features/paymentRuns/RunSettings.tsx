@@ -32,6 +32,7 @@ export function RunSettings({ form }: { form: PaymentRunForm }) {
             placeholder="0"
             value={form.cashToKeepText}
             onChangeText={form.setCashToKeepText}
+            onBlur={form.rememberCashToKeep}
             error={form.cashToKeepError}
           />
           <DateField

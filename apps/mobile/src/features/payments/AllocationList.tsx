@@ -12,7 +12,7 @@ export function AllocationList({ allocations }: { allocations: readonly Allocati
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (allocations.length === 0) return null;
   return (
-    <Section title={t('payments.invoiceCount', { count: allocations.length })}>
+    <Section title={t('invoices.count', { count: allocations.length })}>
       <Panel>
         {allocations.slice(0, rowCount).map(({ invoiceId, invoiceNumber, amount, discount }) => (
           <ListRow

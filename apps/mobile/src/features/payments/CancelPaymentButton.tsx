@@ -19,7 +19,7 @@ export function CancelPaymentButton({ paymentId, scope, total, recipientName }: 
       label={t(scope === 'order' ? 'payments.actions.cancelOrder' : 'payments.actions.cancelPayment')}
       question={t(scope === 'order' ? 'payments.cancel.orderQuestion' : 'payments.cancel.question')}
       message={t('payments.cancel.message', { amount: format.formatMoney(total), name: recipientName })}
-      disabledReason={useWriteBlock({})}
+      disabledReason={useWriteBlock()}
       isLoading={cancelMutation.isPending}
       onConfirm={() => cancelMutation.mutate({ paymentId, scope })}
     />

@@ -57,7 +57,7 @@ function LineContent({ line, onChangeAmount, onRemove }: InvoicePaymentRowProps)
       <ListRow title={number} amount={line.amount ?? amountDue} trailingControl={amountButton}>
         <SplitLine end={!remainder && <DiscountText discount={discount} />}>
           <Text variant="secondary" color="textMuted">
-            {t('payments.payInvoices.dueOn', { date: format.formatDayMonth(invoice.dueDate) })}
+            {t('invoices.dueOn', { date: format.formatDayMonth(invoice.dueDate) })}
           </Text>
         </SplitLine>
       </ListRow>

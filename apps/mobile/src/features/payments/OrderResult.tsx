@@ -1,4 +1,3 @@
-import { radii, spacing, toneColors } from '@bank/client/design';
 import { describeOrderResult, type OrderState } from '@bank/client/payments';
 import { usePresentation } from '@bank/client/presentation';
 import { useProfile } from '@bank/client/session';
@@ -14,8 +13,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Notice, Panel, Section, Text, useAnnouncement, useTheme } from '../../ui';
+import { Notice, Panel, Section, StatusSummary } from '../../ui';
 import { CancelPaymentButton } from './CancelPaymentButton';
 import { OrderHeadline } from './OrderHeadline';
 import { PaymentRow } from './PaymentRow';
@@ -35,33 +33,22 @@ const iconsByState: Record<OrderState, LucideIcon> = {
 
 export function OrderResult({ orderId, payments }: { orderId: string; payments: readonly PaymentSummary[] }) {
   const presentation = usePresentation();
-  const { colors } = useTheme();
   const { user } = useProfile();
   const result = describeOrderResult(presentation, payments);
-  useAnnouncement(result?.title);
   if (!result) return null;
-  const { foreground, surface } = toneColors[result.tone];
+  const { explanation } = result;
   const isRun = payments.length > 1;
   return (
     <>
-      <View style={styles.summary}>
-        <View aria-live="polite" style={styles.state}>
-          <View style={[styles.icon, { backgroundColor: colors[surface] }]}>
-            <Icon icon={iconsByState[result.state]} color={foreground} size={spacing.xxl} />
-          </View>
-          <Text role="heading" aria-level={2} variant="title" align="center">
-            {result.title}
-          </Text>
-        </View>
+      <StatusSummary
+        icon={iconsByState[result.state]}
+        tone={result.tone}
+        title={result.title}
+        message={explanation.title ? undefined : explanation.message}
+      >
         <OrderHeadline total={result.total} recipientName={result.recipientName} status={result.saving} />
-        {result.explanation.title ? (
-          <Notice {...result.explanation} />
-        ) : (
-          <Text variant="secondary" color="textMuted" align="center" style={styles.explanation}>
-            {result.explanation.message}
-          </Text>
-        )}
-      </View>
+        {explanation.title ? <Notice {...explanation} /> : null}
+      </StatusSummary>
       {isRun && (
         <Section title={presentation.t('payments.paymentCount', { count: payments.length })}>
           <Panel>
@@ -82,10 +69,3 @@ export function OrderResult({ orderId, payments }: { orderId: string; payments: 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingVertical: spacing.lg },
-  state: { alignItems: 'center', gap: spacing.lg },
-  icon: { padding: spacing.lg + spacing.xs, borderRadius: radii.pill },
-  explanation: { paddingHorizontal: spacing.xl },
-});

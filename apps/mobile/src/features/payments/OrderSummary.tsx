@@ -1,8 +1,7 @@
 import type { TonedLabel } from '@bank/client/design';
 import type { OrderDescription } from '@bank/client/payments';
-import { DetailList } from '../../ui';
+import { DetailList, NoticeList } from '../../ui';
 import { AllocationList } from './AllocationList';
-import { NoticeList } from './NoticeList';
 import { OrderHeadline } from './OrderHeadline';
 
 /** The body of Review, Approval Detail and Payment Detail. */

@@ -1,11 +1,13 @@
+import { useAccounts } from '@bank/client/accounts';
 import { spacing } from '@bank/client/design';
 import { useTranslation } from '@bank/client/i18n';
+import { useInvoiceOverview } from '@bank/client/invoices';
 import { usePayInvoicesForm, type OrderTemplate } from '@bank/client/payments';
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { DetailList, DiscardGuard, Panel, QueryView, Screen } from '../../ui';
+import { DetailList, DiscardGuard, NoticeList, Panel, QueryView, Screen, type QueryState } from '../../ui';
+import { CreditOffer } from '../invoices/CreditOffer';
 import { InvoicePaymentRow } from './InvoicePaymentRow';
-import { NoticeList } from './NoticeList';
 import { ExecutionDateField, SourceAccountField } from './OrderFields';
 import { OrderHeadline } from './OrderHeadline';
 import { PayButton } from './PayButton';
@@ -29,6 +31,10 @@ function PayInvoicesForm({ template }: { template: OrderTemplate | null }) {
   const form = usePayInvoicesForm({ invoiceIds: ids?.split(','), template });
   const openReview = useOpenReview();
   const { order, quote, headline } = form;
+  // Without the accounts or the supplier, the form has no quote and Pay would be disabled without a reason.
+  const failedQuery: QueryState | undefined = [useAccounts(), useInvoiceOverview()].find(
+    ({ isLoadingError }) => isLoadingError,
+  );
   const payButton = (
     <PayButton
       request={order && quote && { order, quote, isPreview: true }}
@@ -39,7 +45,7 @@ function PayInvoicesForm({ template }: { template: OrderTemplate | null }) {
   return (
     <Screen title={t('payments.payInvoices.title')} footer={payButton}>
       <DiscardGuard hasChanges={form.hasTypedInput} />
-      <QueryView query={form.query}>
+      <QueryView query={failedQuery ?? form.query}>
         {() => (
           <>
             {headline && <OrderHeadline {...headline} />}
@@ -48,6 +54,7 @@ function PayInvoicesForm({ template }: { template: OrderTemplate | null }) {
               <ExecutionDateField form={form} />
             </View>
             <NoticeList notices={form.notices} />
+            {form.creditInvoice && <CreditOffer invoice={form.creditInvoice} />}
             <Panel>
               {form.lines.map((line) => (
                 <InvoicePaymentRow

@@ -32,7 +32,7 @@ export function SecondaryPaymentActions({ payment }: { payment: PaymentDetail })
   const { id, orderId, instruction } = payment;
   const { canEditDraft, hasRemittanceAdvice } = getPaymentActions(payment, useProfile().user);
   const isPartOfRun = (useOrderPayments(orderId).data?.length ?? 0) > 1;
-  const offlineBlock = useWriteBlock({});
+  const offlineBlock = useWriteBlock();
   const discardMutation = useDiscardDraft();
   const { startDownload, isDownloading } = useFileDownload();
   return (

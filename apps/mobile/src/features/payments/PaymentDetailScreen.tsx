@@ -1,7 +1,7 @@
-import { useAccounts } from '@bank/client/accounts';
-import { describePayment, getPaymentActions, usePayment } from '@bank/client/payments';
-import { usePresentation } from '@bank/client/presentation';
+import { useTranslation } from '@bank/client/i18n';
+import { getPaymentActions, usePayment, usePaymentDescription } from '@bank/client/payments';
 import { useProfile } from '@bank/client/session';
+import type { PaymentDetail } from '@bank/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { Button, QueryView, Screen } from '../../ui';
 import { CancelPaymentButton } from './CancelPaymentButton';
@@ -10,11 +10,10 @@ import { SecondaryPaymentActions, usePrimaryPaymentAction } from './PaymentActio
 import { PaymentHistory } from './PaymentHistory';
 
 export function PaymentDetailScreen() {
-  const presentation = usePresentation();
+  const { t } = useTranslation();
   const { paymentId } = useLocalSearchParams<{ paymentId: string }>();
   const query = usePayment(paymentId);
   const payment = query.data;
-  const sourceAccount = useAccounts().data?.find(({ id }) => id === payment?.sourceAccountId);
   const primaryAction = usePrimaryPaymentAction(payment);
   const { user } = useProfile();
   const canCancel = payment && getPaymentActions(payment, user).canCancel;
@@ -33,23 +32,23 @@ export function PaymentDetailScreen() {
   );
   return (
     <Screen
-      title={presentation.t('payments.detail.title')}
+      title={t('payments.detail.title')}
       footer={footer}
       onRefresh={query.refetch}
       dataUpdatedAt={query.dataUpdatedAt}
     >
-      <QueryView query={query}>
-        {(data) => {
-          const description = describePayment(presentation, data, sourceAccount);
-          return (
-            <>
-              <OrderSummary description={description} />
-              <PaymentHistory history={description.history} />
-              <SecondaryPaymentActions payment={data} />
-            </>
-          );
-        }}
-      </QueryView>
+      <QueryView query={query}>{(data) => <PaymentContent payment={data} />}</QueryView>
     </Screen>
+  );
+}
+
+function PaymentContent({ payment }: { payment: PaymentDetail }) {
+  const description = usePaymentDescription(payment);
+  return (
+    <>
+      <OrderSummary description={description} />
+      <PaymentHistory history={description.history} />
+      <SecondaryPaymentActions payment={payment} />
+    </>
   );
 }

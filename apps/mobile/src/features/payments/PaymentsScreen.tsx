@@ -4,10 +4,8 @@ import { useProfile } from '@bank/client/session';
 import { PAYMENT_FILTERS } from '@bank/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import ListChecks from 'lucide-react-native/icons/list-checks';
-import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import { Button, ButtonRow, EmptyState, FilterTabs, PagedList, Screen } from '../../ui';
+import { Button, ButtonRow, EmptyState, FilterTabs, IconButton, PagedList, Screen } from '../../ui';
 import { PaymentRow } from './PaymentRow';
 
 export function PaymentsScreen() {
@@ -17,35 +15,36 @@ export function PaymentsScreen() {
   const query = usePaymentList(filter);
   const isPayer = useProfile().user.roles.includes('payer');
   const toolbar = (
-    <>
-      {isPayer && (
-        <ButtonRow>
-          <Button
-            label={t('runs.title')}
-            icon={ListChecks}
-            variant="secondary"
-            onPress={() => router.push('/pay/run')}
-          />
-          <Button label={t('payees.title')} icon={Users} variant="secondary" onPress={() => router.push('/payees')} />
-        </ButtonRow>
-      )}
-      <FilterTabs
-        label={t('payments.title')}
-        options={PAYMENT_FILTERS.map((value) => ({ value, label: t(`payments.filters.${value}`) }))}
-        value={filter}
-        onChange={(value) => router.setParams({ filter: value })}
-      />
-    </>
+    <FilterTabs
+      label={t('common.sections.payments')}
+      options={PAYMENT_FILTERS.map((value) => ({ value, label: t(`payments.filters.${value}`) }))}
+      value={filter}
+      onChange={(value) => router.setParams({ filter: value })}
+    />
+  );
+  const footer = isPayer && (
+    <ButtonRow>
+      <Button label={t('runs.title')} variant="secondary" onPress={() => router.push('/pay/run')} />
+      <Button label={t('payments.newPayment')} onPress={() => router.push('/pay/transfer')} />
+    </ButtonRow>
   );
   return (
     <Screen
-      title={t('payments.title')}
+      title={t('common.sections.payments')}
       isTab
       isScrollable={false}
       dataUpdatedAt={query.dataUpdatedAt}
       toolbar={toolbar}
-      footer={
-        isPayer && <Button label={t('payments.newPayment')} icon={Plus} onPress={() => router.push('/pay/transfer')} />
+      footer={footer}
+      actions={
+        isPayer && (
+          <IconButton
+            icon={Users}
+            label={t('common.sections.payees')}
+            isFilled
+            onPress={() => router.push('/payees')}
+          />
+        )
       }
     >
       <PagedList

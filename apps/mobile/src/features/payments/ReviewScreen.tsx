@@ -1,3 +1,5 @@
+import { isAccessRefusal, isServerRefusal } from '@bank/client/api';
+import { useErrorMessage } from '@bank/client/i18n';
 import {
   describeChangedTerms,
   describeReview,
@@ -9,8 +11,9 @@ import {
 } from '@bank/client/payments';
 import { usePresentation } from '@bank/client/presentation';
 import { Redirect, useLocalSearchParams } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { Button, Notice, QueryView, Screen } from '../../ui';
+import { Button, navigateBack, Notice, QueryView, Screen, StatusSummary } from '../../ui';
 import { openOrderForm } from './navigation';
 import { OrderSummary } from './OrderSummary';
 import { PayButton } from './PayButton';
@@ -46,6 +49,7 @@ function OrderReview({ order, isDraft }: { order: Order; isDraft: boolean }) {
   const { t } = presentation;
   const { notice } = useLocalSearchParams<{ notice?: string }>();
   const [haveTermsChanged, setHaveTermsChanged] = useState(notice === 'changed');
+  const getErrorMessage = useErrorMessage();
   const query = useOrderReview(order);
   // Figures that the server has refused are withdrawn until the current ones arrive.
   const review = query.isFetching || query.isError ? undefined : query.data;
@@ -54,6 +58,27 @@ function OrderReview({ order, isDraft }: { order: Order; isDraft: boolean }) {
   function reloadReview() {
     setHaveTermsChanged(true);
     void query.refetch();
+  }
+
+  const editDraft = () => openOrderForm(order.instruction.kind, order.orderId);
+
+  if (isServerRefusal(query.error) && !isAccessRefusal(query.error)) {
+    const editButton = (
+      <Button
+        label={t(isDraft ? 'payments.actions.editDraft' : 'payments.actions.editPayment')}
+        onPress={isDraft ? editDraft : navigateBack}
+      />
+    );
+    return (
+      <Screen title={t('payments.review.title')} footer={editButton} onRefresh={query.refetch}>
+        <StatusSummary
+          icon={TriangleAlert}
+          tone="warning"
+          title={t('payments.review.refusedTitle')}
+          message={getErrorMessage(query.error)}
+        />
+      </Screen>
+    );
   }
 
   const footer =
@@ -72,13 +97,7 @@ function OrderReview({ order, isDraft }: { order: Order; isDraft: boolean }) {
       <QueryView query={{ data: review, error: query.error, refetch: query.refetch }}>
         {(data) => <OrderSummary description={describeReview(presentation, data)} />}
       </QueryView>
-      {isDraft && (
-        <Button
-          label={t('payments.actions.editDraft')}
-          variant="secondary"
-          onPress={() => openOrderForm(order.instruction.kind, order.orderId)}
-        />
-      )}
+      {isDraft && <Button label={t('payments.actions.editDraft')} variant="secondary" onPress={editDraft} />}
       {!isDraft && review && blockCode !== 'NO_APPROVER' && <SaveDraftButton order={order} />}
     </Screen>
   );

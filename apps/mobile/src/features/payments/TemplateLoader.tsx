@@ -1,7 +1,7 @@
 import { useOrderTemplate, type OrderTemplate } from '@bank/client/payments';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { QueryView, Screen } from '../../ui';
+import { PendingScreen } from '../../ui';
 
 interface TemplateLoaderProps {
   title: string;
@@ -13,9 +13,5 @@ export function TemplateLoader({ title, children }: TemplateLoaderProps) {
   const { paymentId } = useLocalSearchParams<{ paymentId?: string }>();
   const { query, template } = useOrderTemplate(paymentId);
   if (!paymentId || query.data) return children(template);
-  return (
-    <Screen title={title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
-  );
+  return <PendingScreen title={title} query={query} />;
 }

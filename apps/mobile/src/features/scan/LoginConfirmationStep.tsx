@@ -3,8 +3,7 @@ import { useTranslation } from '@bank/client/i18n';
 import type { ScanFlow } from '@bank/client/qrCodes';
 import { useProfile, useWriteBlock } from '@bank/client/session';
 import Monitor from 'lucide-react-native/icons/monitor';
-import { Button, DetailRow, Notice, Panel, Screen } from '../../ui';
-import { StepSummary } from './StepSummary';
+import { Button, DetailRow, Notice, Panel, Screen, StatusSummary } from '../../ui';
 
 interface LoginConfirmationStepProps {
   flow: ScanFlow;
@@ -31,7 +30,7 @@ export function LoginConfirmationStep({ flow, browser, requestedAt }: LoginConfi
   );
   return (
     <Screen title={t('scan.login.title')} footer={footer}>
-      <StepSummary icon={Monitor} title={t('scan.login.question')} />
+      <StatusSummary icon={Monitor} title={t('scan.login.question')} />
       <Panel>
         <DetailRow label={t('scan.login.browser')} value={browser} />
         <DetailRow label={t('scan.login.requestedAt')} value={formatDateTime(requestedAt)} />

@@ -1,8 +1,7 @@
 import { useTranslation } from '@bank/client/i18n';
 import MonitorCheck from 'lucide-react-native/icons/monitor-check';
 import MonitorX from 'lucide-react-native/icons/monitor-x';
-import { Button, navigateBack, Screen } from '../../ui';
-import { StepSummary } from './StepSummary';
+import { Button, navigateBack, Screen, StatusSummary } from '../../ui';
 
 const resultAppearances = {
   signed_in: { icon: MonitorCheck, tone: 'positive' },
@@ -13,7 +12,7 @@ export function LoginResultStep({ result }: { result: keyof typeof resultAppeara
   const { t } = useTranslation();
   return (
     <Screen title={t('scan.login.title')} footer={<Button label={t('common.done')} onPress={navigateBack} />}>
-      <StepSummary
+      <StatusSummary
         {...resultAppearances[result]}
         title={t(`scan.${result}.title`)}
         message={t(`scan.${result}.message`)}

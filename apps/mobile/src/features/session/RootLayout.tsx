@@ -25,21 +25,22 @@ export function RootLayout() {
   return (
     <View style={styles.root} {...activityHandlers}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <ThemeProvider value={navigationTheme}>
-        <PendingRouteProvider>
-          {/* A transition would show the figures of a session that timed out in the background. */}
-          <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
-            <Stack.Protected guard={isSignedIn}>
-              <Stack.Screen name="(signedIn)" />
-            </Stack.Protected>
-            <Stack.Protected guard={!isSignedIn}>
-              <Stack.Screen name="sign-in" />
-              <Stack.Screen name="set-password" options={{ animation: 'default' }} />
-            </Stack.Protected>
-          </Stack>
-        </PendingRouteProvider>
-      </ThemeProvider>
-      <ToastHost />
+      <ToastHost>
+        <ThemeProvider value={navigationTheme}>
+          <PendingRouteProvider>
+            {/* A transition would show the figures of a session that timed out in the background. */}
+            <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
+              <Stack.Protected guard={isSignedIn}>
+                <Stack.Screen name="(signedIn)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!isSignedIn}>
+                <Stack.Screen name="sign-in" />
+                <Stack.Screen name="set-password" options={{ animation: 'default' }} />
+              </Stack.Protected>
+            </Stack>
+          </PendingRouteProvider>
+        </ThemeProvider>
+      </ToastHost>
       <PrivacyCover />
     </View>
   );

@@ -9,7 +9,6 @@ import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../ui';
-import { RootedWarning } from './RootedWarning';
 import { TabButton } from './TabButton';
 
 export const TABS = [
@@ -34,7 +33,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View role="navigation" style={[styles.bar, insetStyle]}>
-      {activeRouteName === 'index' && <RootedWarning style={styles.warning} />}
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ routeName, section, icon }) => (
           <TabButton
@@ -53,6 +51,5 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const useStyles = createStylesHook((colors) => ({
   bar: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.divider, backgroundColor: colors.background },
-  warning: { marginHorizontal: spacing.lg, marginTop: spacing.sm },
   tabs: { flexDirection: 'row', paddingHorizontal: spacing.xs },
 }));

@@ -1,22 +1,12 @@
 import { useTranslation } from '@bank/client/i18n';
 import { useIsOnline, useSignOut } from '@bank/client/session';
 import { router } from 'expo-router';
-import BadgePercent from 'lucide-react-native/icons/badge-percent';
-import FileDown from 'lucide-react-native/icons/file-down';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Users from 'lucide-react-native/icons/users';
-import Wallet from 'lucide-react-native/icons/wallet';
 import { Button, ListRow, Panel, Screen, Section, Text } from '../../ui';
+import { SECTION_LINKS } from '../home/sectionLinks';
 import { PreferencesPanel } from './PreferencesPanel';
 import { ProfilePanel } from './ProfilePanel';
 import { WidgetsPanel } from './WidgetsPanel';
-
-const SECTION_LINKS = [
-  { section: 'accounts', icon: Wallet },
-  { section: 'discounts', icon: BadgePercent },
-  { section: 'payees', icon: Users },
-  { section: 'exports', icon: FileDown },
-] as const;
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { approvals as english } from '../en/approvals';
 
 export const approvals: Translation<typeof english> = {
-  title: 'Freigaben',
   detailTitle: 'Freigabe',
   empty: 'Nichts freizugeben',
   emptyHint: 'Zahlungen, die eine zweite Person freigeben muss, erscheinen hier.',
@@ -19,7 +18,6 @@ export const approvals: Translation<typeof english> = {
   rejected: 'Zahlung abgelehnt',
   createdBy: 'Von {{name}}',
   scheduledFor: 'zum {{date}}',
-  ownPayment: 'Über Ihre eigene Zahlung entscheidet eine andere Person',
   approverOnly: 'Wartet auf Freigabe',
   discountAtRisk: 'Bis {{date}} freigeben, um {{amount}} Skonto zu behalten',
   totalChangedTitle: 'Ein Skonto ist abgelaufen',

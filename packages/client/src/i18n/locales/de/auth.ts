@@ -21,7 +21,7 @@ export const auth: Translation<typeof english> = {
   unreachable: 'Anmeldung nicht erreichbar, bitte erneut versuchen',
   rooted: {
     title: 'Dieses Telefon hat Root oder Jailbreak',
-    message: 'Zahlungen, Freigaben, Empfängeränderungen und die Desktop-Anmeldung sind gesperrt.',
+    message: 'Zahlungen, Freigaben, das Ändern von Empfängern und die Desktop-Anmeldung sind gesperrt.',
   },
   sms: {
     title: 'Telefon verknüpfen',

@@ -7,7 +7,7 @@ export const home: Translation<typeof english> = {
   headline: {
     discounts: 'Skonto {{deadline}}',
     laterDiscounts: '{{invoices}} · weitere {{amount}} verfallen binnen einer Woche',
-    overdue: 'sind überfällig',
+    overdue: 'überfällig',
     open: 'zu zahlen, nichts überfällig',
     otherCurrencies: 'Dazu Rechnungen in anderen Währungen',
     available: 'verfügbar auf {{account}}',

@@ -25,7 +25,7 @@ export const invoices: Translation<typeof english> = {
   },
   paymentStatuses: {
     reserved: 'Noch nicht gesendet',
-    dispatched: 'In Bearbeitung',
+    dispatched: 'In Ausführung',
     settled: 'Bezahlt',
     reversed: 'Zurückgebucht',
   },
@@ -125,8 +125,9 @@ export const invoices: Translation<typeof english> = {
   },
   credit: {
     title: 'Guthaben verrechnen?',
-    available: 'Sie haben bei diesem Lieferanten {{amount}} Guthaben.',
+    available: 'Sie haben {{amount}} Guthaben beim Lieferanten.',
     apply: '{{amount}} verrechnen',
+    applyTo: '{{amount}} mit {{number}} verrechnen',
     confirmation: '{{amount}} werden mit {{number}} verrechnet. Das lässt sich nicht rückgängig machen.',
     applied: '{{amount}} Guthaben verrechnet',
   },

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { payees as english } from '../en/payees';
 
 export const payees: Translation<typeof english> = {
-  title: 'Empfänger',
   add: 'Empfänger hinzufügen',
   edit: 'Empfänger bearbeiten',
   payPayee: 'An {{name}} zahlen',

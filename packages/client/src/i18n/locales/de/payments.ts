@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { payments as english } from '../en/payments';
 
 export const payments: Translation<typeof english> = {
-  title: 'Zahlungen',
   newPayment: 'Neue Zahlung',
   filters: {
     all: 'Alle',
@@ -19,8 +18,6 @@ export const payments: Translation<typeof english> = {
     not_paid: 'Keine fehlgeschlagenen, abgelehnten oder stornierten Zahlungen',
   },
   emptyHint: 'Bezahlen Sie Rechnungen oder erfassen Sie eine neue Zahlung und verfolgen Sie sie hier.',
-  invoiceCount_one: '{{count}} Rechnung',
-  invoiceCount_other: '{{count}} Rechnungen',
   paymentCount_one: '{{count}} Zahlung',
   paymentCount_other: '{{count}} Zahlungen',
   toRecipient: 'an {{name}}',
@@ -44,10 +41,10 @@ export const payments: Translation<typeof english> = {
     scheduled: 'Die Zahlung wird am {{date}} gesendet. Bis dahin können Sie sie stornieren.',
     processing: 'Wir warten auf die Bestätigung der Bank. Sie müssen weder warten noch erneut zahlen.',
     executed: 'Die Bank hat die Zahlung bestätigt.',
-    rejected: 'Die Freigabe wurde abgelehnt. Es wurde nichts überwiesen.',
+    rejected: 'Diese Zahlung wurde abgelehnt. Es wurde nichts überwiesen.',
     failed: 'Von Ihrem Konto wurde nichts abgebucht.',
     returned: 'Die Empfängerbank hat das Geld auf Ihr Konto zurücküberwiesen.',
-    cancelled: 'Die Zahlung wurde vor dem Senden zurückgezogen.',
+    cancelled: 'Die Zahlung wurde vor dem Senden storniert.',
     partly_executed: 'Einige Zahlungen wurden nicht ausgeführt. Öffnen Sie sie, um den Grund zu sehen.',
   },
   types: {
@@ -56,7 +53,7 @@ export const payments: Translation<typeof english> = {
     international: 'International',
   },
   failures: {
-    insufficient_funds: 'Guthaben reicht nicht aus',
+    insufficient_funds: 'Deckung nicht ausreichend',
     invalid_account: 'Die Kontonummer des Empfängers ist falsch',
     closed_account: 'Das Konto des Empfängers ist aufgelöst',
     blocked_account: 'Das Konto ist für Zahlungen gesperrt',
@@ -95,11 +92,12 @@ export const payments: Translation<typeof english> = {
   rateDate: 'Kurs vom {{date}}',
   staleRateDate: 'indikativ, veraltet: {{date}}',
   actions: {
-    pay: 'Zahlen',
+    pay: 'Bezahlen',
     payAmount: '{{amount}} bezahlen',
     review: 'Prüfen',
     saveDraft: 'Entwurf speichern',
     editDraft: 'Entwurf bearbeiten',
+    editPayment: 'Zahlung bearbeiten',
     discardDraft: 'Entwurf verwerfen',
     startAgain: 'Neu erfassen',
     cancelPayment: 'Zahlung stornieren',
@@ -111,7 +109,6 @@ export const payments: Translation<typeof english> = {
   payInvoices: {
     title: 'Rechnungen bezahlen',
     conversionHint: 'Abbuchung ca. {{debit}} inkl. {{fee}} Gebühr',
-    dueOn: 'Fällig am {{date}}',
     payPart: 'Teilbetrag für {{number}} zahlen',
     payInFull: '{{number}} vollständig zahlen',
     maximum: 'Höchstens {{amount}}',
@@ -127,6 +124,7 @@ export const payments: Translation<typeof english> = {
   review: {
     title: 'Prüfen',
     signPrompt: '{{amount}} an {{name}} bezahlen',
+    refusedTitle: 'Diese Zahlung muss geändert werden',
     termsChangedTitle: 'Die Angaben haben sich geändert',
     termsChanged: 'Es wurde nichts gesendet. Prüfen Sie die aktuellen Zahlen, bevor Sie bestätigen.',
     approvalTitle: 'Freigabe erforderlich',
@@ -159,6 +157,11 @@ export const payments: Translation<typeof english> = {
   drafts: {
     saved: 'Entwurf gespeichert',
     discarded: 'Entwurf verworfen',
+    savedTotal: 'Beim Speichern betrug die Summe {{amount}}.',
+    unpayableInvoices_one:
+      '{{count}} Rechnung kann so nicht mehr bezahlt werden. Bearbeiten oder verwerfen Sie den Entwurf.',
+    unpayableInvoices_other:
+      '{{count}} Rechnungen können so nicht mehr bezahlt werden. Bearbeiten oder verwerfen Sie den Entwurf.',
     discardQuestion: 'Diesen Entwurf verwerfen?',
     keep: 'Entwurf behalten',
   },
@@ -172,6 +175,7 @@ export const payments: Translation<typeof english> = {
   detail: {
     title: 'Zahlung',
     history: 'Verlauf',
+    rejectionReason: '{{name}}: „{{reason}}“',
   },
   events: {
     drafted: 'Als Entwurf gespeichert',
@@ -179,8 +183,8 @@ export const payments: Translation<typeof english> = {
     sent_for_approval: 'Zur Freigabe gesendet',
     submitted: 'Bestätigt',
     approved: 'Freigegeben',
-    rejected: 'Freigabe abgelehnt',
-    cancelled: 'Zurückgezogen',
+    rejected: 'Zahlung abgelehnt',
+    cancelled: 'Vor dem Senden storniert',
     cancelled_by_invoice_change: 'Storniert, weil der Lieferant eine Rechnung geändert hat',
     dispatched: 'An die Bank gesendet',
     executed: 'Von der Bank ausgeführt',

@@ -25,7 +25,7 @@ export const queries: Translation<typeof english> = {
       'Die Rechnung kann erst bezahlt werden, wenn der Lieferant antwortet oder die Rückfrage geschlossen wird.',
     tooShort_one: 'Schreiben Sie eine Nachricht',
     tooShort_other: 'Schreiben Sie mindestens {{count}} Zeichen',
-    tooLong: 'Höchstens {{maxLength}} Zeichen möglich',
+    tooLong: 'Verwenden Sie höchstens {{maxLength}} Zeichen',
     priceIncreaseMessage:
       'Der Einzelpreis dieser Position beträgt {{price}} und liegt {{percent}} über den {{previousPrice}} aus Rechnung {{number}}. Bitte erläutern Sie die Erhöhung oder senden Sie eine Gutschrift über die Differenz.',
     send: 'Rückfrage senden',
@@ -43,6 +43,7 @@ export const queries: Translation<typeof english> = {
   thread: {
     line: 'Position {{number}}: {{description}}',
     reply: 'Antworten',
+    continueReply: 'Antwort fortsetzen',
     replyLabel: 'Ihre Antwort',
     replyHint: 'Die Zahlung ruht, bis der Lieferant antwortet.',
     sendReply: 'Antwort senden',

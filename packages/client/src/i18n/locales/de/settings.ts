@@ -3,8 +3,8 @@ import type { settings as english } from '../en/settings';
 
 export const settings: Translation<typeof english> = {
   roles: {
-    payer: 'Zahlen',
-    approver: 'Freigeben',
+    payer: 'Darf zahlen',
+    approver: 'Darf freigeben',
   },
   approvalLimit: 'Zahlt bis {{amount}} ohne Freigabe',
   preferences: 'Persönliche Einstellungen',
@@ -35,7 +35,7 @@ export const settings: Translation<typeof english> = {
   automaticAccount: 'Automatisch',
   automaticAccountHint: 'Das Konto in der Währung der Zahlung',
   offlineHint: 'Gehen Sie online, um Einstellungen zu ändern.',
-  notificationsTitle: 'Benachrichtigungen',
+  notificationsTitle: 'Mitteilungen',
   notificationsIntro: 'Wir senden diese per SMS an {{phone}}.',
   notificationsNote: 'Zu Ihrer Sicherheit erhalten Sie immer eine SMS, wenn ein neues Telefon verknüpft wird.',
   notifications: {

@@ -19,8 +19,8 @@ export const ui: Translation<typeof english> = {
     message: 'Die Daten werden geladen, sobald Sie wieder online sind.',
   },
   discard: {
-    title: 'Eingaben verwerfen?',
-    message: 'Sie wurden noch nicht gespeichert.',
+    title: 'Änderungen verwerfen?',
+    message: 'Ihre Änderungen sind noch nicht gespeichert.',
     confirm: 'Verwerfen',
     cancel: 'Weiter bearbeiten',
   },

@@ -1,5 +1,4 @@
 export const approvals = {
-  title: 'Approvals',
   detailTitle: 'Approval',
   empty: 'Nothing to approve',
   emptyHint: 'Payments that need a second person appear here.',
@@ -16,7 +15,6 @@ export const approvals = {
   rejected: 'Payment rejected',
   createdBy: 'From {{name}}',
   scheduledFor: 'for {{date}}',
-  ownPayment: 'Another approver has to decide on your own payment',
   approverOnly: 'Waiting for an approver',
   discountAtRisk: 'Approve by {{date}} to keep {{amount}} in discounts',
   totalChangedTitle: 'A discount has ended',

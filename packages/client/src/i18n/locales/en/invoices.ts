@@ -122,8 +122,9 @@ export const invoices = {
   },
   credit: {
     title: 'Use your credit?',
-    available: 'You have {{amount}} of unused credit with this supplier.',
+    available: 'You have {{amount}} of unused credit.',
     apply: 'Apply {{amount}} credit',
+    applyTo: 'Apply {{amount}} to {{number}}',
     confirmation: "{{amount}} is taken off {{number}}. This can't be undone.",
     applied: '{{amount}} credit applied',
   },

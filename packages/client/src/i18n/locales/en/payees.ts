@@ -1,5 +1,4 @@
 export const payees = {
-  title: 'Payees',
   add: 'Add payee',
   edit: 'Edit payee',
   payPayee: 'Pay {{name}}',

@@ -1,5 +1,4 @@
 export const payments = {
-  title: 'Payments',
   newPayment: 'New payment',
   filters: {
     all: 'All',
@@ -16,8 +15,6 @@ export const payments = {
     not_paid: 'No failed, rejected or cancelled payments',
   },
   emptyHint: 'Pay invoices or start a new payment, and follow it here.',
-  invoiceCount_one: '{{count}} invoice',
-  invoiceCount_other: '{{count}} invoices',
   paymentCount_one: '{{count}} payment',
   paymentCount_other: '{{count}} payments',
   toRecipient: 'to {{name}}',
@@ -41,10 +38,10 @@ export const payments = {
     scheduled: 'It will be sent on {{date}}. You can cancel it until then.',
     processing: "We're waiting for the bank to confirm. You don't need to wait or pay again.",
     executed: 'The bank has confirmed the payment.',
-    rejected: 'An approver turned this payment down. No money was sent.',
+    rejected: 'An approver rejected this payment. No money was sent.',
     failed: 'No money left your account.',
     returned: 'The receiving bank sent the money back to your account.',
-    cancelled: 'It was withdrawn before any money was sent.',
+    cancelled: 'It was cancelled before any money was sent.',
     partly_executed: 'Some payments did not go through. Open them to see why.',
   },
   types: {
@@ -97,6 +94,7 @@ export const payments = {
     review: 'Review',
     saveDraft: 'Save draft',
     editDraft: 'Edit draft',
+    editPayment: 'Edit payment',
     discardDraft: 'Discard draft',
     startAgain: 'Start again',
     cancelPayment: 'Cancel payment',
@@ -108,7 +106,6 @@ export const payments = {
   payInvoices: {
     title: 'Pay invoices',
     conversionHint: 'Debits about {{debit}}, including a fee of {{fee}}',
-    dueOn: 'Due {{date}}',
     payPart: 'Pay part of {{number}}',
     payInFull: 'Pay {{number}} in full',
     maximum: 'Up to {{amount}}',
@@ -124,6 +121,7 @@ export const payments = {
   review: {
     title: 'Review',
     signPrompt: 'Pay {{amount}} to {{name}}',
+    refusedTitle: 'This payment needs a change',
     termsChangedTitle: 'The details have changed',
     termsChanged: 'Nothing was sent. Check the current figures before you confirm.',
     approvalTitle: 'Needs approval',
@@ -156,6 +154,9 @@ export const payments = {
   drafts: {
     saved: 'Draft saved',
     discarded: 'Draft discarded',
+    savedTotal: 'The total was {{amount}} when the draft was saved.',
+    unpayableInvoices_one: '{{count}} invoice can no longer be paid as drafted. Edit or discard the draft.',
+    unpayableInvoices_other: '{{count}} invoices can no longer be paid as drafted. Edit or discard the draft.',
     discardQuestion: 'Discard this draft?',
     keep: 'Keep draft',
   },
@@ -169,6 +170,7 @@ export const payments = {
   detail: {
     title: 'Payment',
     history: 'History',
+    rejectionReason: '{{name}}: “{{reason}}”',
   },
   events: {
     drafted: 'Saved as a draft',
@@ -176,8 +178,8 @@ export const payments = {
     sent_for_approval: 'Sent for approval',
     submitted: 'Confirmed',
     approved: 'Approved',
-    rejected: 'Approval refused',
-    cancelled: 'Withdrawn',
+    rejected: 'Payment rejected',
+    cancelled: 'Cancelled before sending',
     cancelled_by_invoice_change: 'Cancelled because the supplier changed an invoice',
     dispatched: 'Sent to the bank',
     executed: 'Paid by the bank',

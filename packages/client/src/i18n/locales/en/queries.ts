@@ -39,6 +39,7 @@ export const queries = {
   thread: {
     line: 'Line {{number}}: {{description}}',
     reply: 'Reply',
+    continueReply: 'Continue your reply',
     replyLabel: 'Your reply',
     replyHint: 'Payment is on hold until the supplier answers.',
     sendReply: 'Send reply',

@@ -42,10 +42,10 @@ export const settings = {
     discountReminder: 'Discount about to end',
   },
   notificationHints: {
-    approvalNeeded: 'A payment waits for your decision',
+    approvalNeeded: 'A payment is waiting for your decision',
     paymentFailed: "One of your payments didn't go through",
     queryAnswered: 'The supplier replied to you',
-    discountReminder: 'One business day before it lapses',
+    discountReminder: 'One business day before it ends',
   },
   security: {
     title: 'Security',

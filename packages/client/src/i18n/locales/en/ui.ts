@@ -16,8 +16,8 @@ export const ui = {
     message: "This loads as soon as you're back online.",
   },
   discard: {
-    title: 'Discard what you typed?',
-    message: "It hasn't been saved.",
+    title: 'Discard your changes?',
+    message: "They haven't been saved.",
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { approvals as english } from '../en/approvals';
 
 export const approvals: Translation<typeof english> = {
-  title: 'Validations',
   detailTitle: 'Validation',
   empty: 'Rien à valider',
   emptyHint: 'Les paiements à valider par une seconde personne apparaissent ici.',
@@ -19,7 +18,6 @@ export const approvals: Translation<typeof english> = {
   rejected: 'Paiement refusé',
   createdBy: 'De {{name}}',
   scheduledFor: 'pour le {{date}}',
-  ownPayment: 'Une autre personne doit valider votre propre paiement',
   approverOnly: 'En attente d’un valideur',
   discountAtRisk: 'Validez d’ici le {{date}} pour conserver {{amount}} d’escompte',
   totalChangedTitle: 'Un escompte a expiré',

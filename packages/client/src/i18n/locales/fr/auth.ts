@@ -4,7 +4,7 @@ import type { auth as english } from '../en/auth';
 export const auth: Translation<typeof english> = {
   signIn: 'Se connecter',
   welcome: 'Bienvenue',
-  welcomeBack: 'Bon retour',
+  welcomeBack: 'Bonjour',
   intro: 'Accédez à votre compte professionnel.',
   username: 'Identifiant',
   password: 'Mot de passe',
@@ -17,8 +17,8 @@ export const auth: Translation<typeof english> = {
   signInAs: 'Se connecter en tant que {{username}}',
   useDeviceKey: 'Code ou biométrie',
   scanToSignIn: 'Se connecter par code QR',
-  forgotPassword: 'Nouveau ou mot de passe oublié ?',
-  unreachable: 'Connexion injoignable, réessayez',
+  forgotPassword: 'Premier accès ou mot de passe oublié ?',
+  unreachable: 'Service de connexion injoignable, réessayez',
   rooted: {
     title: 'Ce téléphone est rooté ou jailbreaké',
     message:

@@ -21,7 +21,7 @@ export const discounts: Translation<typeof english> = {
     message: 'Payez une facture avant la fin de son escompte ou choisissez une autre période.',
   },
   deadline: {
-    today: 'jusqu’à ce soir',
+    today: 'aujourd’hui seulement',
     tomorrow: 'jusqu’à demain',
     weekday: 'jusqu’à {{weekday}}',
     date: 'jusqu’au {{date}}',

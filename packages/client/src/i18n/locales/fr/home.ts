@@ -13,7 +13,7 @@ export const home: Translation<typeof english> = {
     available: 'disponibles sur {{account}}',
     nothingToPay: 'Aucune facture à payer',
     payAndSave: 'Payer et économiser',
-    planRun: 'Préparer les paiements',
+    planRun: 'Préparer un lot de paiements',
   },
   reviewApprovals_one: 'Examiner {{count}} paiement',
   reviewApprovals_other: 'Examiner {{count}} paiements',

@@ -7,7 +7,7 @@ export const invoices: Translation<typeof english> = {
   invoice: 'Facture',
   status: 'Statut',
   search: 'Rechercher un numéro de facture',
-  paymentRun: 'Paiement groupé',
+  paymentRun: 'Lot de paiements',
   dueOn: 'Échéance {{date}}',
   issuedOn: 'Émise le {{date}}',
   discountDeadline: '{{amount}} d’escompte {{deadline}}',
@@ -25,7 +25,7 @@ export const invoices: Translation<typeof english> = {
   },
   paymentStatuses: {
     reserved: 'Pas encore envoyé',
-    dispatched: 'En cours',
+    dispatched: 'En traitement',
     settled: 'Payé',
     reversed: 'Retourné',
   },
@@ -125,8 +125,9 @@ export const invoices: Translation<typeof english> = {
   },
   credit: {
     title: 'Utiliser votre avoir ?',
-    available: 'Vous disposez d’un avoir de {{amount}} chez ce fournisseur.',
+    available: 'Vous disposez d’un avoir de {{amount}}.',
     apply: 'Imputer {{amount}}',
+    applyTo: 'Imputer {{amount}} sur {{number}}',
     confirmation: '{{amount}} seront déduits de {{number}}. Cette opération est définitive.',
     applied: 'Avoir de {{amount}} imputé',
   },

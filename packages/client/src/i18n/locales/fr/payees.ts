@@ -2,12 +2,11 @@ import type { Translation } from '../../translation';
 import type { payees as english } from '../en/payees';
 
 export const payees: Translation<typeof english> = {
-  title: 'Bénéficiaires',
   add: 'Ajouter un bénéficiaire',
   edit: 'Modifier le bénéficiaire',
   payPayee: 'Payer {{name}}',
   search: 'Rechercher un nom ou un compte',
-  empty: 'Aucun bénéficiaire pour le moment',
+  empty: 'Aucun bénéficiaire pour l’instant',
   emptyHint: 'Ajoutez les personnes et entreprises que vous payez. Les factures du fournisseur n’en ont pas besoin.',
   noMatches: 'Aucun bénéficiaire ne correspond',
   saved: 'Bénéficiaire enregistré',

@@ -2,7 +2,6 @@ import type { Translation } from '../../translation';
 import type { payments as english } from '../en/payments';
 
 export const payments: Translation<typeof english> = {
-  title: 'Paiements',
   newPayment: 'Nouveau paiement',
   filters: {
     all: 'Tous',
@@ -12,15 +11,13 @@ export const payments: Translation<typeof english> = {
     not_paid: 'Non payés',
   },
   empty: {
-    all: 'Aucun paiement pour le moment',
+    all: 'Aucun paiement pour l’instant',
     drafts: 'Aucun brouillon',
     in_progress: 'Aucun paiement en cours',
     executed: 'Aucun paiement effectué',
     not_paid: 'Aucun paiement échoué, refusé ou annulé',
   },
   emptyHint: 'Payez des factures ou créez un paiement, puis suivez-le ici.',
-  invoiceCount_one: '{{count}} facture',
-  invoiceCount_other: '{{count}} factures',
   paymentCount_one: '{{count}} paiement',
   paymentCount_other: '{{count}} paiements',
   toRecipient: 'à {{name}}',
@@ -44,10 +41,10 @@ export const payments: Translation<typeof english> = {
     scheduled: 'Il sera envoyé le {{date}}. Vous pouvez l’annuler d’ici là.',
     processing: 'Nous attendons la confirmation de la banque. Inutile de patienter ou de payer à nouveau.',
     executed: 'La banque a confirmé le paiement.',
-    rejected: 'La validation a été refusée. Aucun montant n’a été envoyé.',
+    rejected: 'Un valideur a refusé ce paiement. Aucun montant n’a été envoyé.',
     failed: 'Votre compte n’a pas été débité.',
     returned: 'La banque du bénéficiaire a renvoyé les fonds sur votre compte.',
-    cancelled: 'Il a été retiré avant tout envoi de fonds.',
+    cancelled: 'Il a été annulé avant tout envoi de fonds.',
     partly_executed: 'Certains paiements n’ont pas abouti. Ouvrez-les pour en voir la raison.',
   },
   types: {
@@ -100,6 +97,7 @@ export const payments: Translation<typeof english> = {
     review: 'Vérifier',
     saveDraft: 'Enregistrer le brouillon',
     editDraft: 'Modifier le brouillon',
+    editPayment: 'Modifier le paiement',
     discardDraft: 'Supprimer le brouillon',
     startAgain: 'Recommencer',
     cancelPayment: 'Annuler le paiement',
@@ -111,7 +109,6 @@ export const payments: Translation<typeof english> = {
   payInvoices: {
     title: 'Payer des factures',
     conversionHint: 'Débit d’environ {{debit}}, dont {{fee}} de frais',
-    dueOn: 'Échéance le {{date}}',
     payPart: 'Payer une partie de {{number}}',
     payInFull: 'Payer {{number}} en totalité',
     maximum: '{{amount}} au maximum',
@@ -127,6 +124,7 @@ export const payments: Translation<typeof english> = {
   review: {
     title: 'Vérification',
     signPrompt: 'Payer {{amount}} à {{name}}',
+    refusedTitle: 'Ce paiement doit être modifié',
     termsChangedTitle: 'Les informations ont changé',
     termsChanged: 'Rien n’a été envoyé. Vérifiez les montants actuels avant de confirmer.',
     approvalTitle: 'Validation requise',
@@ -160,6 +158,10 @@ export const payments: Translation<typeof english> = {
   drafts: {
     saved: 'Brouillon enregistré',
     discarded: 'Brouillon supprimé',
+    savedTotal: 'Le total était de {{amount}} à l’enregistrement du brouillon.',
+    unpayableInvoices_one: '{{count}} facture ne peut plus être payée ainsi. Modifiez ou supprimez le brouillon.',
+    unpayableInvoices_other:
+      '{{count}} factures ne peuvent plus être payées ainsi. Modifiez ou supprimez le brouillon.',
     discardQuestion: 'Supprimer ce brouillon\u00a0?',
     keep: 'Conserver le brouillon',
   },
@@ -173,6 +175,7 @@ export const payments: Translation<typeof english> = {
   detail: {
     title: 'Paiement',
     history: 'Historique',
+    rejectionReason: '{{name}} : « {{reason}} »',
   },
   events: {
     drafted: 'Enregistré comme brouillon',
@@ -180,8 +183,8 @@ export const payments: Translation<typeof english> = {
     sent_for_approval: 'Envoyé pour validation',
     submitted: 'Confirmé',
     approved: 'Validé',
-    rejected: 'Validation refusée',
-    cancelled: 'Retiré',
+    rejected: 'Paiement refusé',
+    cancelled: 'Annulé avant l’envoi',
     cancelled_by_invoice_change: 'Annulé car le fournisseur a modifié une facture',
     dispatched: 'Transmis à la banque',
     executed: 'Exécuté par la banque',

@@ -24,7 +24,7 @@ export const queries: Translation<typeof english> = {
     explanation: 'La facture ne pourra être payée qu’après la réponse du fournisseur ou la clôture de la réclamation.',
     tooShort_one: 'Saisissez un message',
     tooShort_other: 'Saisissez au moins {{count}} caractères',
-    tooLong: '{{maxLength}} caractères au maximum',
+    tooLong: 'Utilisez au plus {{maxLength}} caractères',
     priceIncreaseMessage:
       'Le prix unitaire de cette ligne est de {{price}}, soit {{percent}} de plus que les {{previousPrice}} de la facture {{number}}. Merci d’expliquer cette hausse ou d’émettre un avoir pour la différence.',
     send: 'Envoyer la réclamation',
@@ -42,6 +42,7 @@ export const queries: Translation<typeof english> = {
   thread: {
     line: 'Ligne {{number}} : {{description}}',
     reply: 'Répondre',
+    continueReply: 'Reprendre la réponse',
     replyLabel: 'Votre réponse',
     replyHint: 'Le paiement est suspendu jusqu’à la réponse.',
     sendReply: 'Envoyer la réponse',

@@ -48,7 +48,7 @@ export const settings: Translation<typeof english> = {
     approvalNeeded: 'Un paiement attend votre décision',
     paymentFailed: 'L’un de vos paiements n’a pas abouti',
     queryAnswered: 'Le fournisseur vous a répondu',
-    discountReminder: 'Un jour ouvré avant l’échéance',
+    discountReminder: 'Un jour ouvré avant son expiration',
   },
   security: {
     title: 'Sécurité',
