@@ -1,7 +1,6 @@
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import Fastify, { type FastifyInstance } from 'fastify';
-import type { Runner } from 'graphile-worker';
 import type pg from 'pg';
 import { startChangeNotifier } from './database/changeNotifier';
 import { createDatabase, createPool } from './database/createDatabase';
@@ -18,7 +17,7 @@ import { registerOpenApiRoute } from './http/openApi';
 import { registerProcedures } from './http/registerProcedures';
 import { registerRequestLimit } from './http/requestLimit';
 import { registerSecurityHeaders } from './http/securityHeaders';
-import { startWorker } from './jobs/worker';
+import { startWorker, type Worker } from './jobs/worker';
 
 /** Time to receive a whole request, including the largest upload. */
 const REQUEST_TIMEOUT_MS = 120_000;
@@ -55,7 +54,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const database = createDatabase(pool);
   const changes = await startChangeNotifier(config.databaseUrl, database, logConnectionError);
   const dependencies: Dependencies = { payeeVerifier: null, ...options, database, changes, logger };
-  let worker: Runner | undefined;
+  let worker: Worker | undefined;
 
   registerConnectionDrain(fastify);
   registerSecurityHeaders(fastify, config);

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout as delay } from 'node:timers/promises';
 import { Logger, parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
 import { sql } from 'kysely';
 import type pg from 'pg';
@@ -8,6 +10,9 @@ import { invoiceTasks } from '../features/invoices/tasks';
 import { notificationTasks } from '../features/notifications/tasks';
 import { paymentTasks } from '../features/payments/tasks';
 import type { Task } from './jobs';
+
+const COMPLETION_DELAY_MS = 50;
+const RESTART_DELAY_MS = 1000;
 
 /** graphile-worker would leave the jobs of a killed process locked for four hours. No job runs for five minutes. */
 const unlockAbandonedJobsTask: Task = {
@@ -44,9 +49,11 @@ export function createWorkerOptions(dependencies: Dependencies, pgPool: pg.Pool)
   };
 }
 
-export function startWorker(dependencies: Dependencies, pgPool: pg.Pool): Promise<Runner> {
+function startRunner(dependencies: Dependencies, pgPool: pg.Pool): Promise<Runner> {
   return run({
     ...createWorkerOptions(dependencies, pgPool),
+    // Without batching, a connection lost while a job is being completed is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: COMPLETION_DELAY_MS, failJobBatchDelay: COMPLETION_DELAY_MS } },
     concurrency: dependencies.config.workerConcurrency,
     parsedCronItems: parseCronItems(
       tasks.flatMap(({ name, schedule }) =>
@@ -54,4 +61,43 @@ export function startWorker(dependencies: Dependencies, pgPool: pg.Pool): Promis
       ),
     ),
   });
+}
+
+export interface Worker {
+  /** Waits for the running jobs. */
+  stop(): Promise<void>;
+}
+
+/** A runner shuts itself down when it cannot record the outcome of a job, so it is replaced until `stop` is called. */
+export async function startWorker(dependencies: Dependencies, pgPool: pg.Pool): Promise<Worker> {
+  const stopController = new AbortController();
+  const { signal } = stopController;
+  function logError(error: unknown): undefined {
+    dependencies.logger.warn({ err: error }, 'job runner failed');
+  }
+
+  async function superviseRunner(firstRunner: Runner): Promise<void> {
+    let runner: Runner | undefined = firstRunner;
+    try {
+      for (;;) {
+        if (runner) await once(runner.events, 'pool:gracefulShutdown', { signal });
+        // The shutdown of a failed runner may never finish.
+        void runner?.stop().catch(logError);
+        runner = undefined;
+        await delay(RESTART_DELAY_MS, undefined, { signal });
+        runner = await startRunner(dependencies, pgPool).catch(logError);
+      }
+    } catch (error) {
+      if (!signal.aborted) throw error;
+      await runner?.stop();
+    }
+  }
+
+  const supervision = superviseRunner(await startRunner(dependencies, pgPool));
+  return {
+    stop() {
+      stopController.abort();
+      return supervision;
+    },
+  };
 }
