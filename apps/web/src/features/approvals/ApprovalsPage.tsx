@@ -47,7 +47,7 @@ export function ApprovalsPage() {
     },
     {
       header: t('desktop.columns.date'),
-      width: 7.5,
+      width: 8,
       hideOrder: 1,
       renderCell: ({ executionDate }) => format.formatDate(executionDate),
     },

@@ -25,13 +25,13 @@ export function createInvoiceColumns(presentation: Presentation, isPaidTab: bool
   return compactItems<Column<InvoiceSummary, InvoiceSortKey>>([
     {
       header: t('invoices.invoice'),
-      width: 7.5,
+      width: 7.25,
       sortKey: 'number',
       renderCell: ({ number }) => <Text variant="strong">{number}</Text>,
     },
     {
       header: t(isPaidTab ? 'invoices.status' : 'desktop.columns.statusAndDiscount'),
-      width: isPaidTab ? 9.75 : 12.25,
+      width: isPaidTab ? 9.75 : 12,
       hideOrder: 5,
       renderCell: (invoice) => renderStatusCell(presentation, invoice),
     },
@@ -44,7 +44,7 @@ export function createInvoiceColumns(presentation: Presentation, isPaidTab: bool
     },
     {
       header: t('invoices.detail.dueDate'),
-      width: 7.5,
+      width: 8,
       sortKey: 'dueDate',
       hideOrder: isPaidTab ? 1 : 4,
       renderCell: ({ dueDate }) => format.formatDate(dueDate),

@@ -31,19 +31,19 @@ export function PaymentsPage() {
     },
     {
       header: t('payments.fields.reference'),
-      width: 8,
+      width: 8.75,
       hideOrder: 2,
       renderCell: (payment) => <Text tone="neutral">{describePurpose(presentation, payment)}</Text>,
     },
     {
       header: t('invoices.status'),
-      width: 9.5,
+      width: 9,
       hideOrder: 4,
       renderCell: (payment) => <Chip {...describePaymentStatus(presentation, payment)} />,
     },
     {
       header: t('desktop.columns.date'),
-      width: 7.5,
+      width: 8,
       hideOrder: 3,
       renderCell: ({ executionDate }) => format.formatDate(executionDate),
     },
@@ -55,7 +55,7 @@ export function PaymentsPage() {
     },
     {
       header: t('payments.fields.amount'),
-      width: 8.5,
+      width: 8,
       align: 'end',
       renderCell: ({ amount }) => <AmountText amount={amount} variant="strong" />,
     },
