@@ -13,7 +13,7 @@ import { findChromiumPath } from './findChromiumPath';
 /** Late in the year, so that the chart of Discounts has many months. */
 const START_TIME = '2027-10-13T09:00:00Z';
 const IMAGE_DIRECTORY = path.join(ROOT_DIRECTORY, 'docs/images');
-const PAGE_OPTIONS = { locale: 'en-GB', timezoneId: BUILDING_FIRM.details.timeZone, deviceScaleFactor: 1.5 };
+const PAGE_OPTIONS = { locale: 'en-GB', timezoneId: BUILDING_FIRM.details.timeZone };
 const USER = { ...DEMO_USERS.both, password: DEMO_PASSWORD };
 
 async function captureScreen(page, title) {
