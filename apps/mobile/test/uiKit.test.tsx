@@ -73,6 +73,7 @@ test('ToastHost has no touchable content until a toast is shown', async () => {
 
   act(() => showToast({ tone: 'positive', message: 'Payee saved' }));
   expect(screen.getByText('Payee saved')).toBeOnTheScreen();
+  screen.unmount();
 });
 
 describe('QueryView', () => {

@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 import axeCore from 'axe-core';
 
 export async function expectNoAxeViolations(page) {
+  // react-native-web gives a modal its role only after the fade-in.
+  await expect(page.locator('div[aria-modal]:not([role])')).toHaveCount(0);
   // An evaluated script is exempt from the page's Content-Security-Policy.
   await page.evaluate(`if (!window.axe) { ${axeCore.source} }; undefined`);
   const violations = await page.evaluate(async () => {
