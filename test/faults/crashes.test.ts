@@ -12,6 +12,7 @@ import { FAULT_TEST_TIMEOUT_MS, scaleCount } from './faultSettings';
 const FIRM_COUNT = scaleCount(100);
 const INVOICES_PER_FIRM = 30;
 const FUNDED_TRANSFERS_PER_FIRM = 70;
+const UNFUNDED_TRANSFERS_PER_FIRM = 10;
 const PAYMENT_COUNT = FIRM_COUNT * (INVOICES_PER_FIRM + FUNDED_TRANSFERS_PER_FIRM);
 const KILL_COUNT = scaleCount(50);
 const DISCONNECT_COUNT = scaleCount(10);
@@ -28,9 +29,15 @@ async function prepareFirm(server) {
     ...invoices.flatMap((invoice) =>
       [accounts.USD, accounts.GBP].map(({ id }) => buildInvoiceOrder(firm, [invoice], { sourceAccountId: id })),
     ),
-    ...listIndexes(FUNDED_TRANSFERS_PER_FIRM + 10).map(() => buildTransferOrder(firm, payee, 100)),
+    ...listIndexes(FUNDED_TRANSFERS_PER_FIRM + UNFUNDED_TRANSFERS_PER_FIRM).map(() =>
+      buildTransferOrder(firm, payee, 100),
+    ),
   ];
-  return mapConcurrently(orders, 4, async (order) => ({ phone, input: await signOrder(phone, order) }));
+  return mapConcurrently(orders, 4, async (order, index) => ({
+    phone,
+    competesForFunds: index >= orders.length - 2 * UNFUNDED_TRANSFERS_PER_FIRM,
+    input: await signOrder(phone, order),
+  }));
 }
 
 /** Repeats a submission on alternating servers until one answers. Returns "accepted" or the refusal code. */
@@ -45,6 +52,13 @@ async function submitUntilAnswered(servers, firstIndex, { phone, input }) {
       await delay(20);
     }
   }
+}
+
+/** Duplicates usually race each other. At the end of the funds they wait, so that different payments race instead. */
+function submitTwice(servers, index, submission) {
+  const firstAnswer = submitUntilAnswered(servers, index, submission);
+  const precondition = submission.competesForFunds ? firstAnswer : Promise.resolve();
+  return Promise.all([firstAnswer, precondition.then(() => submitUntilAnswered(servers, index + 1, submission))]);
 }
 
 test(
@@ -74,7 +88,7 @@ test(
       );
     }
 
-    // Each fault strikes in the middle of its own share of the submissions, each of which goes to both servers at once.
+    // Each fault strikes in the middle of its own share of the submissions.
     const faultCount = KILL_COUNT + DISCONNECT_COUNT;
     const outcomes = [];
     for (const faultIndex of listIndexes(faultCount)) {
@@ -83,7 +97,7 @@ test(
       );
       const isDisconnect = ((faultIndex + 1) * DISCONNECT_COUNT) % faultCount < DISCONNECT_COUNT;
       await mapConcurrently(submissions.slice(start, end), 8, async (submission, index) => {
-        const answers = Promise.all([0, 1].map((serverIndex) => submitUntilAnswered(servers, serverIndex, submission)));
+        const answers = submitTwice(servers, index, submission);
         if (index === Math.floor((end - start) / 2))
           await (isDisconnect ? dropConnections() : killServer(faultIndex % 2));
         outcomes.push({ paymentId: submission.input.orderId, answers: (await answers).join() });

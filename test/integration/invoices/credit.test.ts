@@ -238,6 +238,16 @@ describe('corrections', () => {
     },
   );
 
+  test('voiding a correction revives no older version, and the next correction replaces it', async () => {
+    const { firm, invoices, invoice, applyEvent } = await createScenario();
+    await issueCorrection(firm, invoice, '900.00');
+    await applyEvent({ type: 'void', invoiceNumber: (await issueCorrection(firm, invoice, '800.00')).number });
+    await issueInvoice(server, firm, { number: invoice.number, gross: '990.00' });
+    expect((await invoices.listInvoices({})).items).toEqual([]);
+    await issueInvoice(server, firm, { documentType: 'correction', referencedNumber: invoice.number, number: 'A' });
+    expect((await invoices.listInvoices({})).items).toMatchObject([{ number: 'A' }]);
+  });
+
   test('the draft that replaces an unsent payment pays the correction', async () => {
     const { firm, invoice } = await createScenario();
     const { payments } = firm.phone.api;

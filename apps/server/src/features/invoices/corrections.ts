@@ -25,12 +25,13 @@ async function loadVersions({ transaction, scope }: Payables, invoiceNumber: str
   return [...versions.values()];
 }
 
-/** The current version is the newest one that no other version corrects, preferably not voided. */
+/** The current version is the newest one that nothing corrects or has superseded, preferably not voided. */
 function findCurrentVersion(versions: readonly InvoiceRow[]): InvoiceRow | undefined {
   const correctedNumbers = new Set(versions.map(({ supersededNumber }) => supersededNumber));
   return versions.toSorted(
     (left, right) =>
       Number(correctedNumbers.has(left.number)) - Number(correctedNumbers.has(right.number)) ||
+      Number(left.supersededBy !== null) - Number(right.supersededBy !== null) ||
       Number(left.isVoided) - Number(right.isVoided) ||
       compareDates(right.issueDate, left.issueDate) ||
       numberCollator.compare(right.number, left.number),
