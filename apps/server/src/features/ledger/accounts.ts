@@ -12,7 +12,7 @@ import { postToAccount } from './postings';
 const ACCOUNT_COLUMNS = ['id', 'name', 'iban', 'currency', 'booked', 'held', 'updatedAt'] as const;
 
 function toAccount(row: Pick<Selectable<Schema['accounts']>, (typeof ACCOUNT_COLUMNS)[number]>): Account {
-  const { id, name, iban, currency, booked, held, updatedAt } = row;
+  const { id, name, iban, currency, booked, updatedAt } = row;
   return {
     id,
     name,
