@@ -48,7 +48,7 @@ test('"Scan QR to sign in" signs in the phone by PIN, then the desktop by camera
 
   await expect(page.getByText('Signed in on desktop')).toBeVisible();
   await expectNoAxeViolations(page);
-  expect(await qrCodes.claimLogin({ qrCodeId })).toEqual({ status: 'approved' });
+  expect(await qrCodes.claimLogin({ qrCodeId })).toMatchObject({ status: 'approved', profile: { user: {} } });
   await getButton(page, 'Done').click();
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });

@@ -12,7 +12,7 @@ const isRootedSchema = v.optional(v.boolean(), false);
 /** The phone's language. It becomes the preference of a user who has none yet. */
 const initialLanguageSchema = v.optional(v.picklist(LANGUAGES));
 
-const profileSchema = v.object({
+export const profileSchema = v.object({
   user: v.object({
     id: v.string(),
     username: v.string(),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { profileSchema } from './auth';
 import { createTextSchema, emptySchema, idSchema } from './common';
 import { defineProcedure, PHONE, PHONE_WRITE, PUBLIC, SESSION, TRUSTED_PHONE_WRITE } from './procedure';
 
@@ -33,10 +34,10 @@ export const qrCodesContract = {
     'POST',
     '/auth/qr-logins/{qrCodeId}/claim',
     PUBLIC,
-    'Wait up to 25 seconds for a status other than knownStatus; "approved" sets the session cookie',
+    'Wait up to 25 seconds for a status other than knownStatus; "approved" sets the session cookie and returns the profile',
   )
     .input(v.object({ qrCodeId: idSchema, knownStatus: v.optional(qrCodeStatusSchema) }))
-    .output(v.object({ status: qrCodeStatusSchema })),
+    .output(v.object({ status: qrCodeStatusSchema, profile: v.optional(profileSchema) })),
   confirmLogin: defineProcedure(
     'POST',
     '/auth/qr-logins/confirm',

@@ -4,13 +4,15 @@ import pg from 'pg';
 import type { Database } from './schema';
 
 const CHANNEL = 'changes';
-const PUBLISH_DELAY_MS = 20;
+const PUBLISH_INTERVAL_MS = 100;
+/** A NOTIFY payload is limited to 8,000 bytes. */
+const TOPICS_PER_NOTIFICATION = 200;
 const RECONNECT_DELAY_MS = 1000;
 const MAX_TRACKED_TOPICS = 100_000;
 
 /** Wakes long polls in every server process. A topic is the id of a business or of a QR code. */
 export interface ChangeNotifier {
-  /** Call after the commit. Calls within a few milliseconds share one NOTIFY statement. */
+  /** Call after the commit. The first call is sent at once; those that follow it closely share one NOTIFY. */
   publishChange(topic: string): void;
   /** Returns the database time, in microseconds, at or before which `topic` last changed. */
   getCursor(topic: string): number;
@@ -22,24 +24,27 @@ export interface ChangeNotifier {
 export function createChangePublisher(database: Database, onError: (error: unknown) => void) {
   const pendingTopics = new Set<string>();
   let timer: NodeJS.Timeout | undefined;
+  let nextFlushTime = 0;
 
   // NOTIFY holds a cluster-wide lock through its commit, so it stays out of business transactions.
   async function flushChanges(): Promise<void> {
     clearTimeout(timer);
     timer = undefined;
+    nextFlushTime = performance.now() + PUBLISH_INTERVAL_MS;
     const topics = [...pendingTopics];
     pendingTopics.clear();
     if (topics.length === 0) return;
     await sql`
-      select pg_notify(${CHANNEL}, topic || ' ' || (extract(epoch from clock_timestamp()) * 1e6)::bigint)
-      from unnest(${topics}::text[]) topic`
+      select pg_notify(${CHANNEL}, (extract(epoch from clock_timestamp()) * 1e6)::bigint || ' ' || string_agg(topic, ' '))
+      from unnest(${topics}::text[]) with ordinality as topics(topic, position)
+      group by position / ${TOPICS_PER_NOTIFICATION}`
       .execute(database)
       .catch(onError);
   }
 
   function publishChange(topic: string): void {
     pendingTopics.add(topic);
-    timer ??= setTimeout(() => void flushChanges(), PUBLISH_DELAY_MS);
+    timer ??= setTimeout(() => void flushChanges(), Math.max(0, nextFlushTime - performance.now()));
   }
 
   return { publishChange, flushChanges };
@@ -74,10 +79,12 @@ export async function startChangeNotifier(
   }
 
   function handleNotification({ payload = '' }: pg.Notification): void {
-    const [topic = '', time] = payload.split(' ');
+    const [time, ...topics] = payload.split(' ');
     if (cursors.size >= MAX_TRACKED_TOPICS) resetCursors(Number(time));
-    cursors.set(topic, Math.max(Number(time), getCursor(topic) + 1));
-    waiters.emit(topic);
+    for (const topic of topics) {
+      cursors.set(topic, Math.max(Number(time), getCursor(topic) + 1));
+      waiters.emit(topic);
+    }
   }
 
   async function connectListener(): Promise<void> {

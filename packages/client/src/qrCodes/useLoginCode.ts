@@ -15,14 +15,15 @@ async function claimLogin(
   let status = 'pending' as QrCodeStatus;
   while (!signal.aborted && (status === 'pending' || status === 'scanned')) {
     try {
-      ({ status } = await client.getApi().qrCodes.claimLogin.call({ qrCodeId, knownStatus: status }, { signal }));
-      onStatus(status);
+      const claim = await client.getApi().qrCodes.claimLogin.call({ qrCodeId, knownStatus: status }, { signal });
+      status = claim.status;
+      if (claim.profile) client.beginSession(claim.profile);
+      else onStatus(status);
     } catch (error) {
       if (isServerRefusal(error)) throw error;
       await waitForDelay(RETRY_DELAY_MS, signal);
     }
   }
-  if (status === 'approved') await client.restoreSession();
 }
 
 /** Shows a sign-in code on the desktop, and signs in when a phone confirms it. */

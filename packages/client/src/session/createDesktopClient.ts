@@ -1,4 +1,4 @@
-import { CSRF_HEADER } from '@bank/contract';
+import { CSRF_HEADER, type Profile } from '@bank/contract';
 import { ClientError } from '../api';
 import { importTranslations } from '../i18n';
 import type { PlatformAdapters } from './adapters';
@@ -9,8 +9,8 @@ const QUERY_GC_TIME_MS = 5 * 60_000;
 
 export interface DesktopClient extends Client {
   platform: 'desktop';
-  /** Signs in with the session cookie. */
-  restoreSession: () => Promise<void>;
+  /** Call once the browser holds the session cookie. */
+  beginSession: (profile: Profile) => void;
 }
 
 /** The desktop authenticates by cookie and stores no account data in the browser. */
@@ -30,6 +30,10 @@ export function createDesktopClient(options: { apiUrl: string; adapters: Platfor
   async function restoreSession(): Promise<void> {
     const { profile } = await core.getApi().auth.findDesktopSession.call();
     if (!profile) throw new Error('the session cookie is missing or invalid');
+    beginSession(profile);
+  }
+
+  function beginSession(profile: Profile): void {
     const userStorage = storagesByUserId.get(profile.user.id) ?? createMemoryUserStorage();
     storagesByUserId.set(profile.user.id, userStorage);
     core.queryClient.clear();
@@ -50,6 +54,6 @@ export function createDesktopClient(options: { apiUrl: string; adapters: Platfor
     isRooted: false,
     signPayload: () => Promise.reject(new ClientError('DEVICE_KEY_MISSING', 'a desktop session has no device key')),
     signOut,
-    restoreSession,
+    beginSession,
   };
 }

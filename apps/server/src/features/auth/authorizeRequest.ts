@@ -17,7 +17,8 @@ import { ACCESS_TOKEN_LIFETIME_SECONDS, findSessionError, selectSessionStates } 
 import { hasElapsed } from './time';
 import { toApprovalLimit } from './userRecords';
 
-const ACTIVITY_WRITE_INTERVAL_SECONDS = 5;
+/** The apps report the exact time of the last interaction through POST /auth/activity. */
+const ACTIVITY_WRITE_INTERVAL_SECONDS = 30;
 
 const selectSessions = definePreparedQuery((database, bindParameter: BindParameter<{ tokenHashes: Buffer[] }>) =>
   selectSessionStates(database)

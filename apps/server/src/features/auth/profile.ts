@@ -23,3 +23,18 @@ export async function buildProfile(database: Database, user: UserRecord, now: Da
 export async function getProfile(database: Database, { businessId, user, now }: Session): Promise<Profile> {
   return buildProfile(database, await getUserRecord(database, businessId, user.id), now);
 }
+
+export async function getSessionProfile(
+  database: Database,
+  businessId: string,
+  sessionId: string,
+  now: Date,
+): Promise<Profile> {
+  const { userId } = await database
+    .selectFrom('sessions')
+    .select('userId')
+    .where('businessId', '=', businessId)
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow();
+  return buildProfile(database, await getUserRecord(database, businessId, userId), now);
+}

@@ -1,7 +1,8 @@
 import { timingSafeEqual } from 'node:crypto';
-import type { QrCodeStatus } from '@bank/contract';
+import type { Profile, QrCodeStatus } from '@bank/contract';
 import { ApiError } from '../../errors/apiError';
 import type { Dependencies } from '../../dependencies';
+import { getSessionProfile } from '../auth/profile';
 import { hashSecret } from '../auth/secrets';
 import { issueDesktopToken } from '../auth/sessions';
 
@@ -14,6 +15,7 @@ interface LoginClaim {
 interface ClaimResult {
   status: QrCodeStatus;
   sessionToken?: string;
+  profile?: Profile;
 }
 
 // A repeated claim receives another token for the same session, so a lost response does not lose the sign-in.
@@ -33,7 +35,11 @@ async function evaluateClaim(
     throw new ApiError('QR_CODE_FOREIGN', `qrCodeId ${qrCodeId} was requested by another browser`);
   const { status, businessId, desktopSessionId: sessionId } = record;
   if (businessId === null || sessionId === null) return { status };
-  return { status, sessionToken: await issueDesktopToken(database, { businessId, sessionId }, now) };
+  const [sessionToken, profile] = await Promise.all([
+    issueDesktopToken(database, { businessId, sessionId }, now),
+    getSessionProfile(database, businessId, sessionId, now),
+  ]);
+  return { status, sessionToken, profile };
 }
 
 /** While the status is `claim.knownStatus`, waits for a change from any server process or for `signal`. */

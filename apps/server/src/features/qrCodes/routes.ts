@@ -25,9 +25,9 @@ export const qrCodeRoutes = {
     const { config } = dependencies;
     assertCsrfProtection(config, request);
     const claim = { ...input, browserSecret: request.cookies[BROWSER_COOKIE_NAME] };
-    const { status, sessionToken } = await claimLogin(dependencies, claim, createLongPollSignal(reply));
+    const { sessionToken, ...result } = await claimLogin(dependencies, claim, createLongPollSignal(reply));
     if (sessionToken) reply.setCookie(getSessionCookieName(config), sessionToken, getCookieOptions(config));
-    return { status };
+    return result;
   }),
   confirmLogin: sessionApi.qrCodes.confirmLogin.handler(async ({ input, context: { dependencies, session } }) => {
     await confirmLogin(dependencies, session, input);
