@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createListSchema, idSchema, moneySchema } from './common';
+import { createListSchema, idSchema, moneyInputSchema } from './common';
 import { defineProcedure, SESSION, SESSION_WRITE } from './procedure';
 
 export const LANGUAGES = ['en', 'de', 'fr'] as const;
@@ -34,7 +34,7 @@ export const preferencesSchema = v.object({
   defaultAccountId: v.nullable(idSchema),
   language: v.picklist(LANGUAGES),
   /** What a payment run leaves in each account. */
-  cashToKeep: createListSchema(v.object({ accountId: idSchema, amount: moneySchema }), 0, MAX_CASH_TO_KEEP_COUNT),
+  cashToKeep: createListSchema(v.object({ accountId: idSchema, amount: moneyInputSchema }), 0, MAX_CASH_TO_KEEP_COUNT),
   notifications: v.object({
     approvalNeeded: v.boolean(),
     paymentFailed: v.boolean(),

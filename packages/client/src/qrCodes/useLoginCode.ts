@@ -17,7 +17,7 @@ async function claimLogin(
     try {
       const claim = await client.getApi().qrCodes.claimLogin.call({ qrCodeId, knownStatus: status }, { signal });
       status = claim.status;
-      if (claim.profile) client.beginSession(claim.profile);
+      if (claim.profile) client.signIn(claim.profile);
       else onStatus(status);
     } catch (error) {
       if (isServerRefusal(error)) throw error;

@@ -10,7 +10,7 @@ const QUERY_GC_TIME_MS = 5 * 60_000;
 export interface DesktopClient extends Client {
   platform: 'desktop';
   /** Call once the browser holds the session cookie. */
-  beginSession: (profile: Profile) => void;
+  signIn: (profile: Profile) => void;
 }
 
 /** The desktop authenticates by cookie and stores no account data in the browser. */
@@ -30,10 +30,10 @@ export function createDesktopClient(options: { apiUrl: string; adapters: Platfor
   async function restoreSession(): Promise<void> {
     const { profile } = await core.getApi().auth.findDesktopSession.call();
     if (!profile) throw new Error('the session cookie is missing or invalid');
-    beginSession(profile);
+    signIn(profile);
   }
 
-  function beginSession(profile: Profile): void {
+  function signIn(profile: Profile): void {
     const userStorage = storagesByUserId.get(profile.user.id) ?? createMemoryUserStorage();
     storagesByUserId.set(profile.user.id, userStorage);
     core.queryClient.clear();
@@ -54,6 +54,6 @@ export function createDesktopClient(options: { apiUrl: string; adapters: Platfor
     isRooted: false,
     signPayload: () => Promise.reject(new ClientError('DEVICE_KEY_MISSING', 'a desktop session has no device key')),
     signOut,
-    beginSession,
+    signIn,
   };
 }

@@ -12,7 +12,7 @@ export function DiscountsScreen() {
   const { t } = useTranslation();
   const { period, reportsQuery, report, currencyOptions, setCurrency, recordsQuery } = useDiscounts();
   const records = report ? (recordsQuery.data ?? []) : [];
-  const refetch = () => Promise.all([reportsQuery.refetch(), recordsQuery.refetch()]);
+  const refetchDiscounts = () => Promise.all([reportsQuery.refetch(), recordsQuery.refetch()]);
 
   const header = (
     <>
@@ -35,7 +35,7 @@ export function DiscountsScreen() {
   return (
     <Screen title={t('common.sections.discounts')} isScrollable={false} dataUpdatedAt={reportsQuery.dataUpdatedAt}>
       <PagedList
-        query={report ? { ...recordsQuery, refetch } : reportsQuery}
+        query={report ? { ...recordsQuery, refetch: refetchDiscounts } : reportsQuery}
         items={records}
         getKey={({ id }) => id}
         renderItem={(discount) => <DiscountRow discount={discount} />}

@@ -8,7 +8,10 @@ export const preferenceRoutes = {
   ),
   updatePreferences: sessionApi.preferences.updatePreferences.handler(
     async ({ input, context: { dependencies, session } }) => {
-      if (input.defaultAccountId) await getAccount(dependencies.database, session.businessId, input.defaultAccountId);
+      const { defaultAccountId, cashToKeep = [] } = input;
+      for (const accountId of new Set([defaultAccountId, ...cashToKeep.map((entry) => entry.accountId)])) {
+        if (accountId) await getAccount(dependencies.database, session.businessId, accountId);
+      }
       return savePreferences(dependencies.database, session.businessId, session.user.id, input);
     },
   ),
