@@ -12,6 +12,7 @@ import {
   submitSmsCode,
   test,
 } from './support/fixtures';
+import { reopenWithFakeClock } from './support/pageClock';
 
 function setVisibilityState(page, visibilityState) {
   return page.evaluate((value) => {
@@ -31,8 +32,7 @@ test('typed input survives the background and the idle timeout', async ({ server
   const firm = await createFirm(server);
   const invoice = await issueInvoice(server, firm);
   const page = await openSignedInPhone(firm.owner);
-  await page.clock.install();
-  await page.goto(`/invoices/${invoice.id}/query`);
+  await reopenWithFakeClock(page, `/invoices/${invoice.id}/query`);
   const messageField = page.getByRole('textbox');
   await messageField.fill('Two pallets');
 

@@ -1,5 +1,6 @@
 import { IDLE_TIMEOUT_SECONDS, QR_CODE_LIFETIME_SECONDS } from '@bank/domain';
 import { createPayee } from '../../factories/payments';
+import { reopenWithFakeClock } from '../support/pageClock';
 import {
   confirmSignIn,
   expect,
@@ -38,8 +39,7 @@ test('an expired or declined code is replaced by Refresh, and sign-out outlasts 
   openDesktop,
 }) => {
   const page = await openDesktop();
-  await page.clock.install();
-  await page.reload();
+  await reopenWithFakeClock(page);
   await expect(getQrImage(page)).toBeVisible();
   await page.clock.fastForward(QR_CODE_LIFETIME_SECONDS * 1000);
   await expect(page.getByText('Code expired')).toBeVisible();
@@ -64,8 +64,7 @@ test('an expired or declined code is replaced by Refresh, and sign-out outlasts 
 test('the idle timeout hides the data, and the next sign-in restores the form', async ({ firm, openDesktop }) => {
   const payee = await createPayee(firm.phone);
   const page = await openDesktop();
-  await page.clock.install();
-  await page.goto(`/pay/transfer?payeeId=${payee.id}`);
+  await reopenWithFakeClock(page, `/pay/transfer?payeeId=${payee.id}`);
   await confirmSignIn(page, firm.phone);
   await page.getByLabel('Amount').fill('125.50');
 

@@ -2,6 +2,7 @@ import { createSignedInFirm } from '../../factories/firm';
 import { buildDiscountTerms, issueInvoice, issueInvoices } from '../../factories/invoices';
 import { buildInvoiceOrder, submitOrder } from '../../factories/payments';
 import { enterPin, expect, expectNoAxeViolations, getButton, submitPassword, test } from '../support/fixtures';
+import { reopenWithFakeClock } from '../support/pageClock';
 import {
   confirmWithPin,
   expectHeading,
@@ -50,8 +51,7 @@ test('acceptance 08: a rejected payment never reaches the processor', async ({ s
   const { firm, orderId } = await createPendingOrder(server);
   const page = await openSignedInPhone(firm.approver, { path: '/approvals' });
 
-  await page.clock.install();
-  await page.reload();
+  await reopenWithFakeClock(page, '/approvals');
   await getButton(page, 'Reject').click();
   await getField(page, 'Reason').fill('Delivery was incomplete');
   await expectNoAxeViolations(page);

@@ -1,5 +1,6 @@
 import { createSignedInFirm } from '../../factories/firm';
 import { expect, expectNoAxeViolations, getButton, openTab, submitPassword, test } from '../support/fixtures';
+import { reopenWithFakeClock } from '../support/pageClock';
 import {
   confirmWithPin,
   expectHeading,
@@ -109,8 +110,7 @@ test('typed input survives the idle timeout, and a missing rate offers the sourc
     { server, openSignedInPhone },
     { currency: 'AED', bic: 'COBADEFF', town: 'Köln' },
   );
-  await page.clock.install();
-  await page.reload();
+  await reopenWithFakeClock(page);
   await expectTexts(page, ['Rate unavailable']);
   await getButton(page, 'Send in EUR instead').click();
   await getField(page, 'Amount').fill('250');
